@@ -1,4 +1,5 @@
 import { clamp } from '../math';
+
 import type { WeatherValues } from './forecastPoint';
 
 export type FogInputs = Pick<WeatherValues, 'tempC' | 'dewC' | 'rh' | 'lowCloud' | 'visibilityM'>;

@@ -2,6 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { interpolateLinear } from '../math';
 import { WINDOW_HOUR_COUNT } from '../time/forecastWindow';
+
 import { computeFogScore } from './computeFogScore';
 import type { ForecastPoint, Metric, WeatherValues, WeatherVariable } from './forecastPoint';
 

@@ -1,4 +1,5 @@
 import { clamp, toDegrees, toRadians } from '../math';
+
 import { type BoundingBox, type Coordinates, unwrapLongitude, wrapLongitude } from './coordinates';
 
 export interface Camera {

@@ -2,6 +2,7 @@ import tzLookup from '@photostructure/tz-lookup';
 
 import type { ForecastPoint } from '../forecast/forecastPoint';
 import { type Coordinates, wrapLongitude } from '../geo/coordinates';
+
 import { createPlaceZone, estimateZoneFromLongitude, type PlaceZone } from './placeZone';
 
 /** The IANA zone according to the bundled boundary data, which is coarse near borders. */
