@@ -1,0 +1,50 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { Coordinates } from '../geo/coordinates';
+
+import { HORIZON_ALTITUDE_DEG } from './altitudes';
+import { findCrossingMs, listSunPaths, type SunPath } from './sunPath';
+import { computeSunPosition } from './sunPosition';
+
+export type SunEventKind = 'sunrise' | 'sunset';
+
+export interface SunEvent {
+  kind: SunEventKind;
+  timeMs: number;
+  azimuthDeg: number;
+}
+
+/** Outside polar day and night, successive sunrises are less than this far apart. */
+const SUNRISE_SEARCH_DURATION_MS = 2 * millisecondsInDay;
+
+export function findSunEvent(
+  coordinates: Coordinates,
+  path: SunPath,
+  kind: SunEventKind,
+): SunEvent | null {
+  const halfDay = kind === 'sunrise' ? path.morning : path.evening;
+  const timeMs = findCrossingMs(halfDay, HORIZON_ALTITUDE_DEG);
+  if (timeMs === null) return null;
+  return { kind, timeMs, azimuthDeg: computeSunPosition(coordinates, timeMs).azimuthDeg };
+}
+
+/** The sunrises and sunsets in [`startMs`, `endMs`), in ascending order. */
+export function listSunEvents(
+  coordinates: Coordinates,
+  startMs: number,
+  endMs: number,
+): SunEvent[] {
+  return listSunPaths(coordinates, startMs, endMs)
+    .flatMap((path) => [
+      findSunEvent(coordinates, path, 'sunrise'),
+      findSunEvent(coordinates, path, 'sunset'),
+    ])
+    .filter((event) => event !== null)
+    .filter(({ timeMs }) => timeMs >= startMs && timeMs < endMs);
+}
+
+/** Null in polar day or night, until the sunrise that ends it is under two days away. */
+export function findNextSunrise(coordinates: Coordinates, nowMs: number): SunEvent | null {
+  const events = listSunEvents(coordinates, nowMs, nowMs + SUNRISE_SEARCH_DURATION_MS);
+  return events.find(({ kind }) => kind === 'sunrise') ?? null;
+}
