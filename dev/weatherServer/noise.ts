@@ -6,7 +6,7 @@ import { interpolateLinear } from '../../src/domain/math';
  * app's sampling lattice, so detail finer than a grid vanishes at its nodes instead of aliasing.
  * Each also divides 360, which makes the noise continuous across the antimeridian.
  */
-const CELL_SIZES_DEG = [72, 24, 8, 4, 2, 1, 1 / 2, 1 / 4, 1 / 8];
+const CELL_SIZES_DEG = [72, 12, 4, 2, 1, 1 / 2, 1 / 4, 1 / 8];
 
 /** Maps three integers to a repeatable angle in radians. */
 function hashToAngle(column: number, row: number, seed: number): number {

@@ -32,6 +32,7 @@ interface Conditions {
 }
 
 const FULL_TURN = 2 * Math.PI;
+const FIELD_CONTRAST = 1.7;
 const LAPSE_RATE_C_PER_M = 0.0065;
 const JUNE_SOLSTICE_DAY = 171;
 
@@ -45,13 +46,15 @@ function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
-/**
- * A wave from 0 to 1 whose phase is noise, so that its crests drift across the map. Unlike the
- * noise itself, it has crests and troughs inside a view of any size.
- */
-function createWave(site: Site, seed: number, periodHours: number, noiseGain: number) {
-  const phase = noiseGain * sampleNoise(site, seed);
-  return (epochHour: number) => 0.5 + 0.5 * Math.cos(phase - (FULL_TURN * epochHour) / periodHours);
+/** A value from 0 to 1 that rotates between two noise patterns, so that its patches drift. */
+function createField(site: Site, seed: number, periodHours: number) {
+  const firstPattern = sampleNoise(site, seed);
+  const secondPattern = sampleNoise(site, -seed);
+  return (epochHour: number) => {
+    const angle = (FULL_TURN * epochHour) / periodHours + toRadians(site.lon + 2 * site.lat);
+    const noise = firstPattern * Math.cos(angle) + secondPattern * Math.sin(angle);
+    return 0.5 + 0.5 * Math.tanh(FIELD_CONTRAST * noise);
+  };
 }
 
 /** 1 at the June solstice and −1 at the December solstice. */
@@ -85,7 +88,9 @@ function computeRelativeHumidity(temperatureC: number, dewPointC: number): numbe
 function deriveWeather(site: Site, epochHour: number, conditions: Conditions): HourlyWeather {
   const { moisture, cirrus, storm } = conditions;
   const cooling = getNightCooling(site, epochHour);
-  const fog = computeSmoothStep(moisture + 0.5 * cooling, 0.6, 1.6) * (1 - storm);
+  // High cloud slows the cooling that forms fog.
+  const fog =
+    computeSmoothStep(moisture + (0.55 - 0.3 * cirrus) * cooling, 0.55, 1.6) * (1 - storm);
   const saturation = Math.max(fog, 0.6 * storm);
   const spreadC = interpolateLinear(8, 5, cooling) * (1 - saturation) ** 1.4;
   const temperatureC = getMeanTemperatureC(site, epochHour) + 3 - 6 * cooling;
@@ -105,17 +110,17 @@ function deriveWeather(site: Site, epochHour: number, conditions: Conditions): H
 
 /** Returns the invented weather of `site` as a function of Unix time. */
 export function createWeatherModel(site: Site, isClear: boolean) {
-  const getMoisture = createWave(site, 1, 79, 2.6);
-  const getCirrus = createWave(site, 2, 41, 2.6);
-  const getStorm = createWave(site, 3, 173, 0.6);
+  const getMoisture = createField(site, 1, 79);
+  const getCirrus = createField(site, 2, 41);
+  const getStorm = createField(site, 3, 173);
   return (timeSec: number): HourlyWeather => {
     const epochHour = timeSec / secondsInHour;
     const conditions = isClear
       ? { moisture: 0, cirrus: 0, storm: 0 }
       : {
           moisture: getMoisture(epochHour),
-          cirrus: 0.95 * computeSmoothStep(getCirrus(epochHour), 0.3, 1.1),
-          storm: computeSmoothStep(getStorm(epochHour), 0.92, 1),
+          cirrus: 0.95 * computeSmoothStep(getCirrus(epochHour), 0.3, 1.05),
+          storm: computeSmoothStep(getStorm(epochHour), 0.9, 1),
         };
     return deriveWeather(site, epochHour, conditions);
   };
