@@ -31,8 +31,18 @@ function formatInstant(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
 
-function formatRange(range: TimeRange | null): IsoRange | null {
-  return range && [formatInstant(range.startMs), formatInstant(range.endMs)];
+/** The shared boundary is formatted once, because `toISOString` costs more than the astronomy. */
+function formatAdjacentRanges(
+  earlier: TimeRange | null,
+  later: TimeRange | null,
+): [IsoRange | null, IsoRange | null] {
+  const boundaryMs = earlier?.endMs ?? later?.startMs;
+  if (boundaryMs === undefined) return [null, null];
+  const boundary = formatInstant(boundaryMs);
+  return [
+    earlier && [formatInstant(earlier.startMs), boundary],
+    later && [boundary, formatInstant(later.endMs)],
+  ];
 }
 
 /** Throws a RangeError for invalid `coordinates`, an invalid `date` or an unknown `ianaZone`. */
@@ -53,16 +63,18 @@ export function computeSolarDay(
     name: ianaZone,
     isApproximate: false,
   });
+  const [blueAM, goldenAM] = formatAdjacentRanges(morning.blue, morning.golden);
+  const [goldenPM, bluePM] = formatAdjacentRanges(evening.golden, evening.blue);
   return {
     date,
     sunrise: sunrise && formatInstant(sunrise.timeMs),
     sunset: sunset && formatInstant(sunset.timeMs),
     sunriseAz: sunrise && sunrise.azimuthDeg,
     sunsetAz: sunset && sunset.azimuthDeg,
-    goldenAM: formatRange(morning.golden),
-    goldenPM: formatRange(evening.golden),
-    blueAM: formatRange(morning.blue),
-    bluePM: formatRange(evening.blue),
+    goldenAM,
+    goldenPM,
+    blueAM,
+    bluePM,
     polar,
   };
 }
