@@ -20,11 +20,14 @@ const transformIgnorePatterns = [
   '/node_modules/@react-native/babel-preset/',
 ];
 
+const babelTransformer = ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }];
+
 const createPlatformProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.ts'],
+  transform: { '\\.mjs$': babelTransformer },
   transformIgnorePatterns,
   moduleNameMapper: {
     ...moduleNameMapper,
@@ -46,9 +49,7 @@ module.exports = {
       displayName: 'unit',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/{domain,services,dev}/**/*.test.ts'],
-      transform: {
-        '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
-      },
+      transform: { '\\.m?[jt]sx?$': babelTransformer },
       transformIgnorePatterns,
       moduleNameMapper,
     },
