@@ -11,6 +11,7 @@ const TRANSPILED_PACKAGES = [
   'react-error-boundary',
   'standard-navigation',
   'uuid',
+  '@nodable',
   'd3-',
   'internmap',
 ];
