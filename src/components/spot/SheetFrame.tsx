@@ -1,0 +1,31 @@
+import { type BottomSheetBackgroundProps, useBottomSheet } from '@gorhom/bottom-sheet';
+import { Pressable, View } from 'react-native';
+
+import { EXPANDED_INDEX, HANDLE_HEIGHT, PEEK_INDEX } from './snapHeights';
+
+export function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return (
+    <View pointerEvents="none" style={style}>
+      <View className="-mx-px flex-1 rounded-t-panel border border-b-0 border-panelBorder bg-sheet" />
+    </View>
+  );
+}
+
+/** Also a button, for gloves and screen readers. Its touch target overlaps the title. */
+export function SheetHandle() {
+  const { animatedIndex, snapToIndex } = useBottomSheet();
+  const toggleHeight = () =>
+    snapToIndex(Math.round(animatedIndex.get()) === PEEK_INDEX ? EXPANDED_INDEX : PEEK_INDEX);
+  return (
+    <View className="items-center" style={{ height: HANDLE_HEIGHT }}>
+      <Pressable
+        role="button"
+        aria-label="Expand or lower the sheet"
+        onPress={toggleHeight}
+        className="h-11 w-32 items-center pt-2 active:opacity-50"
+      >
+        <View className="h-1 w-10 rounded-full bg-white/40" />
+      </Pressable>
+    </View>
+  );
+}
