@@ -10,12 +10,13 @@ import { AppText } from './AppText';
 
 interface DialogProps extends PropsWithChildren {
   title: string;
+  subtitle?: string;
   /** Called for a tap outside the dialog, Android's back button and VoiceOver's escape gesture. */
   onDismissRequest: () => void;
 }
 
 /** Fills its parent, which must fill the screen. Scrolls when the keyboard leaves too little room. */
-export function Dialog({ title, onDismissRequest, children }: DialogProps) {
+export function Dialog({ title, subtitle, onDismissRequest, children }: DialogProps) {
   const insets = useSafeAreaInsets();
   useBackButton(true, onDismissRequest);
   useAnnouncement(title);
@@ -47,9 +48,16 @@ export function Dialog({ title, onDismissRequest, children }: DialogProps) {
             style={StyleSheet.absoluteFill}
           />
           <View className="w-full max-w-sm gap-3 self-center rounded-panel border border-panelBorder bg-raised p-5">
-            <AppText variant="heading" role="heading">
-              {title}
-            </AppText>
+            <View>
+              <AppText variant="heading" role="heading">
+                {title}
+              </AppText>
+              {subtitle !== undefined && (
+                <AppText variant="caption" color="secondary">
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
             {children}
           </View>
         </ScrollView>

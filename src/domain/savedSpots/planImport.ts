@@ -6,6 +6,7 @@ import { normalizeName, shortenName } from './spotName';
 
 /** Positions that agree to this fraction of a degree, about 10 m, are the same spot. */
 const POSITION_STEPS_PER_DEGREE = 10_000;
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
 export type SkipReason = 'alreadySaved' | 'repeated' | 'invalidCoordinates' | 'limitReached';
 
@@ -16,6 +17,8 @@ export interface ImportReport {
   shortenedNames: string[];
   /** The added names that were generated from coordinates. */
   generatedNames: string[];
+  /** The added names in which decoding as UTF-8 replaced a character. */
+  misencodedNames: string[];
   skippedNames: Record<SkipReason, string[]>;
 }
 
@@ -38,6 +41,7 @@ export function planImport(
     addedNames: [],
     shortenedNames: [],
     generatedNames: [],
+    misencodedNames: [],
     skippedNames: { alreadySaved: [], repeated: [], invalidCoordinates: [], limitReached: [] },
   };
 
@@ -66,6 +70,7 @@ export function planImport(
     report.addedNames.push(name);
     if (name !== fullName) report.shortenedNames.push(name);
     if (waypointName === '') report.generatedNames.push(name);
+    if (name.includes(REPLACEMENT_CHARACTER)) report.misencodedNames.push(name);
   });
   return { drafts, report };
 }

@@ -5,13 +5,13 @@ export const MAX_NAME_LENGTH = 40;
 
 export type NameProblem = 'empty' | 'tooLong';
 
-/** Control characters and noncharacters, which neither a list row nor XML can hold. */
-const UNPRINTABLE_PATTERN = /[\u0000-\u001F\u007F-\u009F\u2028\u2029\uFFFE\uFFFF]+/g;
+/** White space, and the control characters and noncharacters that XML cannot hold. */
+const SEPARATOR_PATTERN = /[\s\u0000-\u001F\u007F-\u009F\uFFFE\uFFFF]+/g;
 const INVISIBLE_NAME_PATTERN = /^[\s\u200B-\u200F\u2060]*$/;
 
-/** Returns `text` trimmed and on one line. A name with no visible character becomes empty. */
+/** Returns `text` trimmed, with single spaces. A name with no visible character becomes empty. */
 export function normalizeName(text: string): string {
-  const name = text.replace(UNPRINTABLE_PATTERN, ' ').trim();
+  const name = text.replace(SEPARATOR_PATTERN, ' ').trim();
   return INVISIBLE_NAME_PATTERN.test(name) ? '' : name;
 }
 

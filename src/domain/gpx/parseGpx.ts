@@ -1,0 +1,79 @@
+import { COMMON_HTML, EntityDecoder } from '@nodable/entities';
+import { XMLParser } from 'fast-xml-parser';
+import { z } from 'zod';
+
+import type { Waypoint } from './waypoint';
+
+/** 10 MB by either definition of a megabyte. */
+export const MAX_GPX_SIZE_BYTES = 10 * 1024 * 1024;
+
+export type GpxProblem = 'notGpx' | 'damaged' | 'noWaypoints';
+
+export type GpxResult = { status: 'parsed'; waypoints: Waypoint[] } | { status: GpxProblem };
+
+const ROOT_TAG_PATTERN = /<(\w+:)?gpx[\s>/]/;
+/** Accepts a decimal comma, which programs that format numbers by locale write. */
+const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+
+const elementSchema = z.object({ '#text': z.string().default('') });
+
+function createDegreesSchema(limitDeg: number) {
+  return z
+    .string()
+    .trim()
+    .regex(DECIMAL_PATTERN)
+    .transform((text) => Number(text.replace(',', '.')))
+    .refine((degrees) => Math.abs(degrees) <= limitDeg);
+}
+
+const coordinatesSchema = z
+  .object({ '@_lat': createDegreesSchema(90), '@_lon': createDegreesSchema(180) })
+  .transform((attributes) => ({ lat: attributes['@_lat'], lon: attributes['@_lon'] }));
+const nameSchema = z.object({ name: z.array(elementSchema) });
+
+/** The parts of the parser's output that are read. */
+interface XmlDocument {
+  gpx?: { wpt?: unknown[]; [metaDataKey: symbol]: { endIndex?: number } | undefined };
+  wpt?: unknown[];
+}
+
+function parseXml(text: string): XmlDocument {
+  return new XMLParser({
+    ignoreAttributes: false,
+    removeNSPrefix: true,
+    alwaysCreateTextNode: true,
+    captureMetaData: true,
+    // A name such as "007" stays text, and keeps the spaces around a CDATA section.
+    parseTagValue: false,
+    trimValues: false,
+    entityDecoder: new EntityDecoder({ namedEntities: COMMON_HTML }),
+    isArray: (tagName) => tagName === 'wpt' || tagName === 'name',
+    // Tracks are most of a large file. A stop node is skipped without building its tree.
+    stopNodes: ['gpx.trk', 'gpx.rte', 'gpx.wpt.desc', 'gpx.wpt.cmt', 'gpx.wpt.extensions'],
+  }).parse(text);
+}
+
+function toWaypoint(element: unknown): Waypoint {
+  return {
+    name: nameSchema.safeParse(element).data?.name[0]?.['#text'] ?? '',
+    coordinates: coordinatesSchema.safeParse(element).data ?? null,
+  };
+}
+
+/** Reads the waypoints of a GPX 1.0 or 1.1 document, and ignores its tracks and routes. */
+export function parseGpx(text: string): GpxResult {
+  if (!ROOT_TAG_PATTERN.test(text)) return { status: 'notGpx' };
+  let document: XmlDocument;
+  try {
+    document = parseXml(text);
+  } catch {
+    return { status: 'damaged' };
+  }
+  const { gpx, wpt: waypointsOutsideRoot } = document;
+  if (!gpx) return { status: 'notGpx' };
+  // The parser accepts unbalanced tags, which would silently drop the waypoints after them.
+  const isRootClosed = gpx[XMLParser.getMetaDataSymbol() as symbol]?.endIndex !== undefined;
+  if (!isRootClosed || waypointsOutsideRoot) return { status: 'damaged' };
+  if (!gpx.wpt) return { status: 'noWaypoints' };
+  return { status: 'parsed', waypoints: gpx.wpt.map(toWaypoint) };
+}
