@@ -1,0 +1,81 @@
+import { type Layer, listLayerMetrics, type Metric } from '../forecast/forecastPoint';
+import { getRankScore, MEDIUM_LEVEL_MIN, rateMetric, type Rating } from '../forecast/rating';
+
+import type { Candidate } from './listCandidates';
+
+export const MAX_BEST_PLACE_COUNT = 3;
+export const MIN_MARKER_DISTANCE_DP = 88;
+
+export interface RatedPlace extends Candidate {
+  rating: Rating;
+}
+
+export function isWorthMarking({ value }: Rating): boolean {
+  return value >= MEDIUM_LEVEL_MIN;
+}
+
+/** Best first. Places worth marking precede the others, whatever their cautions. */
+function rankPlaces(
+  candidates: readonly Candidate[],
+  metric: Metric,
+  timeMs: number,
+): RatedPlace[] {
+  return candidates
+    .flatMap((candidate) => {
+      const rating = rateMetric(candidate.point, metric, timeMs);
+      return rating ? [{ ...candidate, rating }] : [];
+    })
+    .sort(
+      (first, second) =>
+        Number(isWorthMarking(second.rating)) - Number(isWorthMarking(first.rating)) ||
+        getRankScore(second.rating) - getRankScore(first.rating),
+    );
+}
+
+function listLocalMaxima(rankedPlaces: readonly RatedPlace[]): RatedPlace[] {
+  const places = rankedPlaces.filter(({ rating }) => isWorthMarking(rating));
+  return places.filter(
+    (place) =>
+      !places.some(
+        (other) =>
+          Math.abs(other.row - place.row) <= 1 &&
+          Math.abs(other.column - place.column) <= 1 &&
+          getRankScore(other.rating) > getRankScore(place.rating),
+      ),
+  );
+}
+
+function areSpacedApart(first: Candidate, second: Candidate): boolean {
+  const { x, y } = first.screenPoint;
+  return Math.hypot(x - second.screenPoint.x, y - second.screenPoint.y) >= MIN_MARKER_DISTANCE_DP;
+}
+
+/** The places to mark. In "both", the metrics take turns, so that neither crowds the other out. */
+export function findBestPlaces(
+  candidates: readonly Candidate[],
+  layer: Layer,
+  timeMs: number,
+): RatedPlace[] {
+  const maximaByMetric = listLayerMetrics(layer).map((metric) =>
+    listLocalMaxima(rankPlaces(candidates, metric, timeMs)),
+  );
+  const bestPlaces: RatedPlace[] = [];
+  for (let round = 0; round < MAX_BEST_PLACE_COUNT; round++) {
+    for (const maxima of maximaByMetric) {
+      const next = maxima.find((place) => bestPlaces.every((best) => areSpacedApart(place, best)));
+      if (next) bestPlaces.push(next);
+    }
+  }
+  return bestPlaces.slice(0, MAX_BEST_PLACE_COUNT);
+}
+
+/** The best rating of each metric in `layer` that has a value, however low. */
+export function findBestRatings(
+  candidates: readonly Candidate[],
+  layer: Layer,
+  timeMs: number,
+): Rating[] {
+  return listLayerMetrics(layer).flatMap(
+    (metric) => rankPlaces(candidates, metric, timeMs)[0]?.rating ?? [],
+  );
+}

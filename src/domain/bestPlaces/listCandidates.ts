@@ -1,0 +1,55 @@
+import type { ForecastPoint } from '../forecast/forecastPoint';
+import { projectToScreen, type ScreenPoint, type Viewport } from '../geo/viewport';
+import type { ForecastGrid } from '../grid/forecastGrid';
+import { isOceanZone } from '../time/placeZone';
+
+export interface ScreenRectangle {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+/** A grid node that a photographer can see on the screen and stand on. */
+export interface Candidate {
+  point: ForecastPoint;
+  row: number;
+  column: number;
+  screenPoint: ScreenPoint;
+}
+
+/** Half the size of a marker, in dp. */
+const CLEARANCE = { x: 40, y: 18 };
+
+/** The service reports an elevation of 0 at sea, including coastal water in a land zone. */
+function isOnLand({ elevationM, timezone }: ForecastPoint): boolean {
+  return elevationM !== 0 && !(timezone !== null && isOceanZone(timezone));
+}
+
+function isClear({ x, y }: ScreenPoint, viewport: Viewport, panels: readonly ScreenRectangle[]) {
+  const left = x - CLEARANCE.x;
+  const right = x + CLEARANCE.x;
+  const top = y - CLEARANCE.y;
+  const bottom = y + CLEARANCE.y;
+  const { width, height } = viewport.size;
+  if (left < 0 || right > width || top < 0 || bottom > height) return false;
+  return panels.every(
+    (panel) => right < panel.left || left > panel.right || bottom < panel.top || top > panel.bottom,
+  );
+}
+
+export function listCandidates(
+  grid: ForecastGrid,
+  viewport: Viewport,
+  panels: readonly ScreenRectangle[],
+): Candidate[] {
+  const columnCount = grid.layout.longitudes.length;
+  return grid.points
+    .map((point, index) => ({
+      point,
+      row: Math.floor(index / columnCount),
+      column: index % columnCount,
+      screenPoint: projectToScreen(point, viewport),
+    }))
+    .filter(({ point, screenPoint }) => isOnLand(point) && isClear(screenPoint, viewport, panels));
+}
