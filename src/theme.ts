@@ -33,6 +33,7 @@ export const colors = {
   night: '#1B2130',
   sunrise: '#FDE047',
   sunset: '#FB7A3C',
+  sunLine: 'rgba(255, 255, 255, 0.5)',
 
   badgeLow: '#C4C9D4',
   badgeLowTint: 'rgba(196, 201, 212, 0.14)',

@@ -33,8 +33,9 @@ export async function loadSettings(storage: KeyValueStorage): Promise<Settings> 
   }
 }
 
+/** A failed write is not reported: the settings still hold for this launch. */
 export async function saveSettings(storage: KeyValueStorage, settings: Settings): Promise<void> {
   const { camera, layer, spotSortOrder } = settings;
   const text = JSON.stringify({ version: SETTINGS_VERSION, camera, layer, spotSortOrder });
-  await storage.setItem(SETTINGS_KEY, text);
+  await storage.setItem(SETTINGS_KEY, text).catch(() => undefined);
 }

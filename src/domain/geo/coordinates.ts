@@ -1,4 +1,4 @@
-import { toRadians } from '../math';
+import { toDegrees, toRadians } from '../math';
 
 export interface Coordinates {
   lat: number;
@@ -13,7 +13,7 @@ export interface BoundingBox {
   east: number;
 }
 
-const EARTH_RADIUS_KM = 6371;
+export const EARTH_RADIUS_KM = 6371;
 /** About 100 m: the precision of a pin on screen and in a request. */
 const COORDINATE_DECIMALS = 3;
 
@@ -55,4 +55,25 @@ export function computeDistanceKm(from: Coordinates, to: Coordinates): number {
       Math.cos(toRadians(to.lat)) *
       Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** The point `distanceKm` from `origin` along the great circle that starts at `bearingDeg`. */
+export function computeDestination(
+  origin: Coordinates,
+  bearingDeg: number,
+  distanceKm: number,
+): Coordinates {
+  const arc = distanceKm / EARTH_RADIUS_KM;
+  const bearing = toRadians(bearingDeg);
+  const originLat = toRadians(origin.lat);
+  const sinLat =
+    Math.sin(originLat) * Math.cos(arc) + Math.cos(originLat) * Math.sin(arc) * Math.cos(bearing);
+  const lonOffset = Math.atan2(
+    Math.sin(bearing) * Math.sin(arc) * Math.cos(originLat),
+    Math.cos(arc) - Math.sin(originLat) * sinLat,
+  );
+  return {
+    lat: toDegrees(Math.asin(sinLat)),
+    lon: wrapLongitude(origin.lon + toDegrees(lonOffset)),
+  };
 }

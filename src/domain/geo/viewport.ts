@@ -1,6 +1,12 @@
 import { clamp, toDegrees, toRadians } from '../math';
 
-import { type BoundingBox, type Coordinates, unwrapLongitude, wrapLongitude } from './coordinates';
+import {
+  type BoundingBox,
+  type Coordinates,
+  EARTH_RADIUS_KM,
+  unwrapLongitude,
+  wrapLongitude,
+} from './coordinates';
 
 export interface Camera {
   center: Coordinates;
@@ -92,4 +98,9 @@ export function getVisibleBounds(viewport: Viewport): BoundingBox {
   const northWest = unprojectWithoutWrapping({ x: 0, y: 0 }, viewport);
   const southEast = unprojectWithoutWrapping({ x: width, y: height }, viewport);
   return { north: northWest.lat, west: northWest.lon, south: southEast.lat, east: southEast.lon };
+}
+
+/** The ground distance of one dp at `lat`. */
+export function getKilometersPerDp(lat: number, zoom: number): number {
+  return (2 * Math.PI * EARTH_RADIUS_KM * Math.cos(toRadians(lat))) / getWorldSize(zoom);
 }

@@ -1,0 +1,85 @@
+import { type LayoutChangeEvent, View } from 'react-native';
+
+import { useLocalePreferences } from '@/contexts/LocalePreferencesContext';
+import type { Coordinates } from '@/domain/geo/coordinates';
+import { getLightPhase, type LightPhase } from '@/domain/solar/lightPhase';
+import { isLowConfidence } from '@/domain/time/forecastWindow';
+import {
+  formatShortDate,
+  formatZoneLabel,
+  getApproximationMark,
+  getClockTimeParts,
+} from '@/domain/time/formatTime';
+import { getLocalDate } from '@/domain/time/localDate';
+import type { PlaceZone } from '@/domain/time/placeZone';
+import { useNowMs } from '@/hooks/useNow';
+import { useSelectedTimeMs } from '@/hooks/useSelectedTime';
+import type { ColorName } from '@/theme';
+
+import { StaleChip } from '../forecast/ForecastAge';
+import { AppText } from '../ui/AppText';
+import { Chip } from '../ui/Chip';
+
+const PHASE_APPEARANCE: Record<LightPhase, { label: string; color: ColorName }> = {
+  day: { label: 'Daylight', color: 'secondary' },
+  golden: { label: 'Golden hour', color: 'warning' },
+  blue: { label: 'Blue hour', color: 'blueText' },
+  night: { label: 'Night', color: 'secondary' },
+};
+
+interface MapHeaderProps {
+  center: Coordinates;
+  zone: PlaceZone;
+  fetchedAtMs: number | null;
+  /** Measures the card alone, so that a chip that comes and goes does not move the map. */
+  onCardLayout: (event: LayoutChangeEvent) => void;
+}
+
+export function MapHeader({ center, zone, fetchedAtMs, onCardLayout }: MapHeaderProps) {
+  const { uses24HourClock } = useLocalePreferences();
+  const nowMs = useNowMs();
+  const timeMs = useSelectedTimeMs();
+  const { digits, period } = getClockTimeParts(timeMs, zone, uses24HourClock);
+  const phase = PHASE_APPEARANCE[getLightPhase(center, timeMs)];
+  return (
+    <View testID="map-header" pointerEvents="none" className="flex-1 items-start gap-1.5">
+      <View
+        accessible
+        onLayout={onCardLayout}
+        className="min-w-52 max-w-full rounded-3xl border border-panelBorder bg-panel px-4 pb-2.5 pt-3"
+      >
+        <AppText
+          variant="label"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.15}
+        >
+          {formatShortDate(getLocalDate(timeMs, zone))} ·{' '}
+          <AppText variant="label" color={phase.color} maxFontSizeMultiplier={1.15}>
+            {phase.label}
+          </AppText>
+        </AppText>
+        <View className="flex-row items-baseline gap-1.5">
+          <AppText variant="display" allowFontScaling={false}>
+            {getApproximationMark(zone) + digits}
+          </AppText>
+          {period && (
+            <AppText variant="control" allowFontScaling={false}>
+              {period}
+            </AppText>
+          )}
+        </View>
+        <AppText variant="caption" color="secondary">
+          {formatZoneLabel(zone, timeMs)}
+        </AppText>
+      </View>
+      <View className="flex-row flex-wrap gap-1 self-stretch">
+        <Chip icon="compass-outline" label="Guidance, not certainty" />
+        {fetchedAtMs !== null && <StaleChip fetchedAtMs={fetchedAtMs} zone={zone} />}
+        {isLowConfidence(timeMs, nowMs) && (
+          <Chip icon="help-circle-outline" label="Low confidence" color="warning" />
+        )}
+      </View>
+    </View>
+  );
+}

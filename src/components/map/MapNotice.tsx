@@ -1,0 +1,97 @@
+import { useLocalePreferences } from '@/contexts/LocalePreferencesContext';
+import { useUiState } from '@/contexts/uiStore';
+import { findNextMarkedOutlook } from '@/domain/bestPlaces/listEventOutlooks';
+import type { Layer } from '@/domain/forecast/forecastPoint';
+import { MEDIUM_LEVEL_MIN } from '@/domain/forecast/rating';
+import type { ForecastGrid } from '@/domain/grid/forecastGrid';
+import { formatWeekdayAndTime } from '@/domain/time/formatTime';
+import type { PlaceZone } from '@/domain/time/placeZone';
+import type { ForecastQuery } from '@/hooks/forecast/forecastQuery';
+import type { BestInView } from '@/hooks/map/useBestInView';
+import type { MapNoticeKind } from '@/hooks/map/useMapNoticeKind';
+import { useSelectTime, useSettledTimeMs } from '@/hooks/useSelectedTime';
+
+import { SUN_EVENT_APPEARANCE } from '../forecast/appearance';
+import { ForecastProblemBanner } from '../forecast/ForecastProblemBanner';
+import { Banner } from '../ui/Banner';
+
+const LAYER_SUBJECTS: Record<Layer, string> = {
+  fog: 'No fog',
+  high: 'No high cloud',
+  both: 'Nothing',
+};
+
+function NothingInViewBanner({ best, zone }: { best: BestInView; zone: PlaceZone }) {
+  const { uses24HourClock } = useLocalePreferences();
+  const layer = useUiState((state) => state.layer);
+  const selectTime = useSelectTime();
+  const next = findNextMarkedOutlook(best.outlooks, useSettledTimeMs());
+  const message = `${LAYER_SUBJECTS[layer]} on land here reaches ${MEDIUM_LEVEL_MIN}%`;
+  if (!next) {
+    const detail = best.outlooks.length > 0 ? 'Nor at any coming sunrise or sunset' : undefined;
+    return <Banner tone="info" icon="weather-night" message={message} detail={detail} />;
+  }
+  const time = formatWeekdayAndTime(next.event.timeMs, zone, uses24HourClock);
+  const { label, icon } = SUN_EVENT_APPEARANCE[next.event.kind];
+  return (
+    <Banner
+      tone="info"
+      icon={icon}
+      message={message}
+      action={{
+        label: `Try ${time}`,
+        accessibilityLabel: `Try ${label.toLowerCase()} ${time}`,
+        onPress: () => selectTime(next.stepTimeMs),
+      }}
+    />
+  );
+}
+
+interface MapNoticeProps {
+  kind: MapNoticeKind | null;
+  forecast: ForecastQuery<ForecastGrid | null>;
+  best: BestInView;
+  zone: PlaceZone;
+  onOpenCountries: () => void;
+}
+
+/** The one most important thing to say about the map. */
+export function MapNotice({ kind, forecast, best, zone, onOpenCountries }: MapNoticeProps) {
+  const { data, problem, refresh } = forecast;
+  if (kind === 'problem' && problem) {
+    return (
+      <ForecastProblemBanner
+        problem={problem}
+        hasData={data !== null}
+        zone={zone}
+        onRetry={refresh}
+      />
+    );
+  }
+  if (kind === 'hourNotCovered') {
+    return (
+      <Banner
+        icon="calendar-remove-outline"
+        message="The last forecast doesn’t cover this hour"
+        detail={problem?.kind === 'offline' ? 'It updates when you’re back online.' : undefined}
+      />
+    );
+  }
+  if (kind === 'valuesMissing') {
+    return (
+      <Banner icon="cloud-question-outline" message="The forecast has no values for this hour" />
+    );
+  }
+  if (kind === 'worldView') {
+    return (
+      <Banner
+        tone="info"
+        icon="gesture-spread"
+        message="Zoom in, pick a country or find your location"
+        action={{ label: 'Pick', accessibilityLabel: 'Pick a country', onPress: onOpenCountries }}
+      />
+    );
+  }
+  const isNothingInView = best.ratings.length > 0 && best.places.length === 0;
+  return isNothingInView ? <NothingInViewBanner best={best} zone={zone} /> : null;
+}

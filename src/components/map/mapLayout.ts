@@ -1,0 +1,79 @@
+import type { ScreenRectangle } from '@/domain/bestPlaces/listCandidates';
+import type { EdgeInsets, Size } from '@/domain/geo/viewport';
+import { SCREEN_MARGIN } from '@/theme';
+
+export const PANEL_MARGIN = 8;
+/** Used until the first layout, so that the first request is already for the right view. */
+export const ESTIMATED_HEADER_SIZE: Size = { width: 208, height: 112 };
+export const ESTIMATED_PANEL_SIZE: Size = { width: 374, height: 260 };
+
+const GAP = 8;
+/** The strip above the panel that holds the map's logo and the data credit. */
+const CREDIT_ROW_HEIGHT = 32;
+const BUTTON_SIZE = 48;
+const BUTTON_COLUMN_HEIGHT = 3 * BUTTON_SIZE + 2 * GAP;
+const CHIP_ROW_HEIGHT = 32;
+/** The header gives way to a sheet that would leave less map than this below it. */
+const MIN_CLEAR_HEIGHT = 128;
+/** Below this screen height, the panel drops its chart. */
+const MIN_HEIGHT_FOR_CHART = 720;
+const CHART_HEIGHT = 30;
+
+export interface MapMeasurements {
+  size: Size;
+  insets: EdgeInsets;
+  headerHeight: number;
+  panelHeight: number;
+  /** 0 while the sheet is closed. */
+  sheetHeight: number;
+}
+
+export interface MapLayout {
+  top: number;
+  panelBottom: number;
+  chartHeight: number;
+  isHeaderVisible: boolean;
+  padding: EdgeInsets;
+}
+
+export function computeMapLayout(measurements: MapMeasurements): MapLayout {
+  const { size, insets, headerHeight, panelHeight, sheetHeight } = measurements;
+  const top = insets.top + GAP;
+  const panelBottom = Math.max(insets.bottom, PANEL_MARGIN);
+  const headerBottom = top + headerHeight;
+  const isHeaderVisible =
+    sheetHeight === 0 || size.height - sheetHeight - headerBottom >= MIN_CLEAR_HEIGHT;
+  return {
+    top,
+    panelBottom,
+    chartHeight: size.height >= MIN_HEIGHT_FOR_CHART ? CHART_HEIGHT : 0,
+    isHeaderVisible,
+    padding: {
+      top: isHeaderVisible ? headerBottom : insets.top,
+      right: GAP,
+      bottom: sheetHeight > 0 ? sheetHeight : panelBottom + panelHeight,
+      left: GAP,
+    },
+  };
+}
+
+/** The header, the buttons, the notice and the panel, which a marker must stay clear of. */
+export function computeMarkerObstacles(
+  { width, height }: Size,
+  { top, padding }: MapLayout,
+  hasNotice: boolean,
+): ScreenRectangle[] {
+  const creditTop = height - padding.bottom - CREDIT_ROW_HEIGHT;
+  const buttonsLeft = width - SCREEN_MARGIN - BUTTON_SIZE;
+  return [
+    { left: 0, right: width, top: 0, bottom: padding.top + CHIP_ROW_HEIGHT },
+    { left: buttonsLeft, right: width, top, bottom: top + BUTTON_COLUMN_HEIGHT },
+    {
+      left: hasNotice ? 0 : buttonsLeft,
+      right: width,
+      top: creditTop - BUTTON_SIZE,
+      bottom: height,
+    },
+    { left: 0, right: width, top: creditTop, bottom: height },
+  ];
+}
