@@ -1,5 +1,5 @@
 import type { ForecastPoint } from '../forecast/forecastPoint';
-import { isFresh } from '../forecast/freshness';
+import { isReusable } from '../forecast/isReusable';
 import { type Coordinates, getCoordinatesKey } from '../geo/coordinates';
 
 import type { ForecastGrid, GridLayout } from './forecastGrid';
@@ -28,7 +28,7 @@ export function planGrid(
   const rows = new Set(layout.latitudes);
   const freshPoints = indexByNode(
     cachedGrids.flatMap(({ points }) =>
-      points.filter((point) => rows.has(point.lat) && isFresh(point.fetchedAtMs, nowMs)),
+      points.filter((point) => rows.has(point.lat) && isReusable(point, nowMs)),
     ),
   );
   const nodes = listGridNodes(layout);

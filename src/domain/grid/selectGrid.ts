@@ -1,4 +1,4 @@
-import { isFresh } from '../forecast/freshness';
+import { isReusable } from '../forecast/isReusable';
 import { type BoundingBox, unwrapLongitude } from '../geo/coordinates';
 
 import type { ForecastGrid } from './forecastGrid';
@@ -9,8 +9,8 @@ import { computeSampleSpacingKm } from './sampleSpacing';
 /** A stale grid must fit the view this much better to be chosen over a fresh one. */
 const STALE_SCORE_FACTOR = 0.6;
 
-export function isGridFresh({ points }: ForecastGrid, nowMs: number): boolean {
-  return points.every((point) => isFresh(point.fetchedAtMs, nowMs));
+function isGridFresh({ points }: ForecastGrid, nowMs: number): boolean {
+  return points.every((point) => isReusable(point, nowMs));
 }
 
 /** Moves `bounds` to the copy of the world that is nearest `reference`. */

@@ -52,7 +52,7 @@ export function useForecastRequest({
   const { error, isFetching, refetch } = useQuery({
     queryKey: ['forecast', ...key],
     queryFn: ({ signal }) => load(signal).then(() => null),
-    enabled: isRestored && isNeeded && isSettled && resumeAtMs === null,
+    enabled: isNeeded && isSettled && resumeAtMs === null,
     // A query that has data keeps its error during a retry, so the banner does not flicker.
     initialData: null,
     gcTime: 0,

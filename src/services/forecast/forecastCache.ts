@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isExpired } from '@/domain/forecast/forecastHours';
 import type { ForecastPoint } from '@/domain/forecast/forecastPoint';
-import { isFresh } from '@/domain/forecast/freshness';
+import { isReusable } from '@/domain/forecast/isReusable';
 import { type Coordinates, getCoordinatesKey } from '@/domain/geo/coordinates';
 import type { ForecastGrid } from '@/domain/grid/forecastGrid';
 import type { Clock } from '@/types/AppDependencies';
@@ -49,7 +49,7 @@ export function indexPoints(points: readonly ForecastPoint[]): Map<string, Forec
 /** `key` is from `getCoordinatesKey`. */
 export function isSpotFresh(state: CacheState, key: string, nowMs: number): boolean {
   const point = state.spotPoints.get(key);
-  return !!point && isFresh(point.fetchedAtMs, nowMs) && !state.invalidatedPoints.has(point);
+  return !!point && isReusable(point, nowMs) && !state.invalidatedPoints.has(point);
 }
 
 function prependPoints(points: readonly ForecastPoint[], previous: PointMap): PointMap {
