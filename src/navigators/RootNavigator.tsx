@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { MapScreen } from '@/screens/MapScreen';
+import { SavedSpotsScreen } from '@/screens/SavedSpotsScreen';
 import { colors } from '@/theme';
 import type { RootStackParamList } from '@/types/routes';
 
@@ -25,7 +26,9 @@ export function RootNavigator() {
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Map" component={MapScreen} />
-        <Stack.Group screenOptions={pushedScreenOptions}></Stack.Group>
+        <Stack.Group screenOptions={pushedScreenOptions}>
+          <Stack.Screen name="SavedSpots" component={SavedSpotsScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );
