@@ -44,6 +44,8 @@ export const colors = {
 
   mapWater: '#070B14',
   mapLand: '#2B3242',
+  mapTerrain: '#232A38',
+  mapRoad: '#4A546B',
   mapCoast: '#8793B0',
 } as const;
 
