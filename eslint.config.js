@@ -11,7 +11,7 @@ const upwardImportZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'bench/.cache/', 'dev/generated/'] },
+  { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'bench/.cache/', 'dev/public/'] },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },

@@ -1,0 +1,103 @@
+import type { AppDependencies, ObservableValue } from '@/types/AppDependencies';
+import type { MapViewProps } from '@/types/MapViewProps';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { millisecondsInHour } from 'date-fns/constants';
+import { Fragment } from 'react';
+import { Linking } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import { useStore } from 'zustand';
+
+import { version } from '../../package.json';
+import type { Controls, ControlStore } from '../controlStore';
+import { SvgMapView } from '../map/SvgMapView';
+import { createWeatherBaseUrl } from '../weatherServer/modes';
+
+import { createLocationStandIn } from './createLocationStandIn';
+import { createLoggingFetch } from './createLoggingFetch';
+import type { HostDependencies } from './hostDependencies';
+
+const LIVE_WEATHER_BASE_URL = 'https://api.open-meteo.com';
+
+interface DevEnvironment {
+  controls: ControlStore;
+  host: HostDependencies;
+  previewOrigin: string;
+  weatherServerOrigin: string;
+}
+
+export function createDevDependencies(environment: DevEnvironment): AppDependencies {
+  const { controls, host, previewOrigin, weatherServerOrigin } = environment;
+
+  function observeControl<Value>(select: (state: Controls) => Value): ObservableValue<Value> {
+    return {
+      getValue: () => select(controls.getState()),
+      subscribe: (listener) =>
+        controls.subscribe((state, previous) => select(state) !== select(previous) && listener()),
+    };
+  }
+
+  async function accessStorage<Result>(kind: 'read' | 'write', access: () => Promise<Result>) {
+    if (controls.getState().storageFault === kind) throw new Error(`storageFault is "${kind}"`);
+    return access();
+  }
+
+  function recordExternalAction(action: string) {
+    controls.setState((state) => ({ externalActions: [...state.externalActions, action] }));
+  }
+
+  async function openUrl(url: string) {
+    recordExternalAction(url);
+    await Linking.openURL(url);
+  }
+
+  function MapView(props: MapViewProps) {
+    const isCrashing = useStore(controls, (state) => state.isMapCrashing);
+    if (isCrashing) throw new Error('isMapCrashing is true');
+    return <SvgMapView tileOrigin={previewOrigin} {...props} />;
+  }
+
+  return {
+    ...host,
+    appVersion: version,
+    MapView,
+    // PreviewShell provides the frame and the insets.
+    SafeAreaProvider: Fragment,
+    getWeatherBaseUrl: () => {
+      const { weatherServerMode, clockOffsetMs } = controls.getState();
+      return weatherServerMode === 'live'
+        ? LIVE_WEATHER_BASE_URL
+        : createWeatherBaseUrl(weatherServerOrigin, weatherServerMode, clockOffsetMs);
+    },
+    fetch: createLoggingFetch(controls),
+    cacheFile: {
+      readText: () => accessStorage('read', host.cacheFile.readText),
+      writeText: (text) => accessStorage('write', () => host.cacheFile.writeText(text)),
+    },
+    storage: {
+      getItem: (key) => accessStorage('read', () => AsyncStorage.getItem(key)),
+      setItem: (key, value) => accessStorage('write', () => AsyncStorage.setItem(key, value)),
+    },
+    location: createLocationStandIn(controls),
+    isOnline: observeControl((state) => state.weatherServerMode !== 'offline'),
+    isForeground: observeControl((state) => state.isForeground),
+    clock: {
+      getTimeMs: () => {
+        const { clockOffsetMs, clockErrorHours } = controls.getState();
+        return Date.now() + clockOffsetMs + clockErrorHours * millisecondsInHour;
+      },
+    },
+    getLocalePreferences: () => {
+      const { uses24HourClock, usesMiles } = controls.getState();
+      return { uses24HourClock, usesMiles };
+    },
+    createUuid,
+    openUrl,
+    openMapsApp: ({ lat, lon }) =>
+      openUrl(`https://www.google.com/maps/search/?api=1&query=${lat},${lon}`),
+    shareText: (text) => {
+      recordExternalAction(text);
+      return host.shareText(text);
+    },
+    hideSplashScreen: () => {},
+  };
+}
