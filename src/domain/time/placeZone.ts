@@ -1,5 +1,7 @@
 import { secondsInHour } from 'date-fns/constants';
 
+import { wrapLongitude } from '../geo/coordinates';
+
 import { getIanaOffsetSec, isZoneSupported } from './ianaOffset';
 
 /** The time zone in which a place's times are displayed. */
@@ -15,7 +17,9 @@ export function isOceanZone(ianaZone: string): boolean {
 
 /** The estimate of one hour for each 15° of longitude. */
 export function estimateZoneFromLongitude(lon: number): PlaceZone {
-  return { kind: 'fixed', offsetSec: Math.round(lon / 15) * secondsInHour, isApproximate: true };
+  // Adding 0 turns −0 into 0.
+  const offsetSec = Math.round(wrapLongitude(lon) / 15) * secondsInHour + 0;
+  return { kind: 'fixed', offsetSec, isApproximate: true };
 }
 
 interface ZoneSource {

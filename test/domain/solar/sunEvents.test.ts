@@ -1,0 +1,34 @@
+import { findNextSunrise, listSunEvents } from '@/domain/solar/sunEvents';
+
+import { findReferenceEventMs } from '../../support/solarReference';
+
+const TOKYO = { lat: 35.68, lon: 139.69 };
+const SVALBARD = { lat: 78.22, lon: 15.65 };
+const START_MS = Date.parse('2027-10-11T12:00Z');
+const END_MS = Date.parse('2027-10-14T12:00Z');
+
+test('72 hours hold three sunrises and three sunsets, in turn', () => {
+  const kinds = listSunEvents(TOKYO, START_MS, END_MS).map(({ kind }) => kind);
+  expect(kinds).toEqual(['sunrise', 'sunset', 'sunrise', 'sunset', 'sunrise', 'sunset']);
+});
+
+test('the interval includes its start and excludes its end', () => {
+  const [sunrise, sunset] = listSunEvents(TOKYO, START_MS, END_MS);
+  expect(listSunEvents(TOKYO, sunrise.timeMs, sunset.timeMs)).toEqual([sunrise]);
+});
+
+test('a longitude beyond 180° gives the events of its wrapped equivalent', () => {
+  const listTimes = (lon) =>
+    listSunEvents({ lat: 10, lon }, START_MS, END_MS).map(({ timeMs }) => timeMs);
+  expect(listTimes(190)).toEqual(listTimes(-170));
+});
+
+test('just after a sunrise, the next one is that of the following day', () => {
+  const nowMs = findNextSunrise(TOKYO, START_MS).timeMs + 60_000;
+  const expectedMs = findReferenceEventMs(TOKYO, 'sunrise', nowMs + 3_600_000);
+  expect(Math.abs(findNextSunrise(TOKYO, nowMs).timeMs - expectedMs)).toBeLessThan(5000);
+});
+
+test.each(['2027-06-21', '2027-12-21'])('Svalbard has no next sunrise on %s', (date) => {
+  expect(findNextSunrise(SVALBARD, Date.parse(date))).toBeNull();
+});
