@@ -4,6 +4,7 @@ import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-a
 import type { AppDependencies, LocationPermission } from '@/types/AppDependencies';
 
 import { createFakeWeather } from './createFakeWeather';
+import { createObservable } from './createObservable';
 import { FakeMapView } from './FakeMapView';
 
 export const SCREEN_FRAME = { x: 0, y: 0, width: 390, height: 844 };
@@ -15,22 +16,6 @@ function FakeSafeAreaProvider({ children }) {
       <SafeAreaInsetsContext value={INSETS}>{children}</SafeAreaInsetsContext>
     </SafeAreaFrameContext>
   );
-}
-
-function createObservable<Value>(initialValue: Value) {
-  let value = initialValue;
-  const listeners = new Set<() => void>();
-  return {
-    getValue: () => value,
-    setValue: (nextValue: Value) => {
-      value = nextValue;
-      listeners.forEach((listener) => listener());
-    },
-    subscribe: (listener: () => void) => {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
 }
 
 /** The state of a phone, which outlives a launch, and the dependencies that read and change it. */
