@@ -11,9 +11,17 @@ export const FOG_WEIGHTS = {
   visibility: 0.2,
 } as const;
 
+/** From this dew-point spread, the spread term is zero. */
+export const DRY_SPREAD_C = 4;
+/** Up to this relative humidity, the humidity term is zero. */
+export const DRY_HUMIDITY_PERCENT = 85;
+/** Visibility under 1 km is the definition of fog. */
+export const FOG_VISIBILITY_M = 1000;
+export const MIST_VISIBILITY_M = 5000;
+
 function scoreVisibility(visibilityM: number): number {
-  if (visibilityM < 1000) return 1;
-  return visibilityM < 5000 ? 0.5 : 0;
+  if (visibilityM < FOG_VISIBILITY_M) return 1;
+  return visibilityM < MIST_VISIBILITY_M ? 0.5 : 0;
 }
 
 /** Returns 0–100, or null when a required input is missing. Only `visibilityM` is optional. */
@@ -21,8 +29,8 @@ export function computeFogScore(inputs: FogInputs): number | null {
   const { tempC, dewC, rh, lowCloud, visibilityM } = inputs;
   if (tempC === null || dewC === null || rh === null || lowCloud === null) return null;
   const requiredTerms =
-    FOG_WEIGHTS.spread * clamp(1 - (tempC - dewC) / 4, 0, 1) +
-    FOG_WEIGHTS.humidity * clamp((rh - 85) / 15, 0, 1) +
+    FOG_WEIGHTS.spread * clamp(1 - (tempC - dewC) / DRY_SPREAD_C, 0, 1) +
+    FOG_WEIGHTS.humidity * clamp((rh - DRY_HUMIDITY_PERCENT) / (100 - DRY_HUMIDITY_PERCENT), 0, 1) +
     FOG_WEIGHTS.lowCloud * (lowCloud / 100);
   const score =
     visibilityM === null

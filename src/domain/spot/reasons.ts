@@ -1,14 +1,11 @@
+import { DRY_SPREAD_C, FOG_VISIBILITY_M } from '../forecast/computeFogScore';
 import type { Metric, WeatherValues } from '../forecast/forecastPoint';
 import { type Caution, findCaution, getLevel } from '../forecast/rating';
 
 /** Up to this dew-point spread, the air counts as nearly saturated. */
 export const SATURATED_SPREAD_C = 1;
-/** From this spread, the spread term of the fog score is zero. */
-export const DRY_SPREAD_C = 4;
 /** Radiation fog usually needs less wind than this. */
 export const LIGHT_WIND_KMH = 8;
-/** Visibility under 1 km is the definition of fog. */
-export const FOG_VISIBILITY_M = 1000;
 /** From this much low cloud, it accounts for a large part of a middling fog score. */
 export const EXTENSIVE_LOW_CLOUD_PERCENT = 70;
 /** Under this much high cloud, there is practically none. */
