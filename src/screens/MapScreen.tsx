@@ -5,6 +5,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { DataCredit } from '@/components/forecast/DataCredit';
 import { CenterMark } from '@/components/map/CenterMark';
+import { EdgeShade } from '@/components/map/EdgeShade';
 import { ForecastMap } from '@/components/map/ForecastMap';
 import { LoadingBar } from '@/components/map/LoadingBar';
 import { LocateButton } from '@/components/map/LocateButton';
@@ -18,7 +19,6 @@ import {
 } from '@/components/map/mapLayout';
 import { MapNotice } from '@/components/map/MapNotice';
 import { MapPanel } from '@/components/map/MapPanel';
-import { StatusBarShade } from '@/components/map/StatusBarShade';
 import { SpotSheet } from '@/components/spot/SpotSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useUiState } from '@/contexts/uiStore';
@@ -51,7 +51,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
     () => ({ camera, size, padding: layout.padding }),
     [camera, size, layout],
   );
-  const bounds = useMemo(() => getVisibleBounds(viewport), [viewport]);
+  const bounds = getVisibleBounds({ camera, ...layout.forecastArea });
   const forecast = useGridForecast(bounds, camera.zoom);
   const grid = forecast.data;
   const { point: centerPoint, zone } = useCenterForecast(camera.center);
@@ -70,7 +70,8 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
     // On Android the map stays mounted under the other screens, where TalkBack would find it.
     <View className="flex-1 bg-mapWater" aria-hidden={!isFocused}>
       <ForecastMap grid={grid} bestPlaces={best.places} padding={layout.padding} />
-      <StatusBarShade height={2 * layout.top} />
+      <EdgeShade edge="top" height={2 * layout.top} />
+      <EdgeShade edge="bottom" height={layout.panelBottom + panelHeight} />
       <CenterMark viewport={viewport} ratings={best.ratings} />
       {forecast.isLoading && <LoadingBar top={insets.top} width={size.width} />}
 

@@ -86,7 +86,7 @@ export function MapNotice({ kind, forecast, best, zone, onOpenCountries }: MapNo
     return (
       <Banner
         tone="info"
-        icon="gesture-spread"
+        icon="magnify-plus-outline"
         message="Zoom in, pick a country or find your location"
         action={{ label: 'Pick', accessibilityLabel: 'Pick a country', onPress: onOpenCountries }}
       />

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useLocalePreferences } from '@/contexts/LocalePreferencesContext';
 import { getOldestFetchTimeMs } from '@/domain/forecast/freshness';
@@ -10,6 +11,9 @@ import { useNowMs } from '@/hooks/useNow';
 
 import { AppText } from '../ui/AppText';
 
+/** A narrower screen would wrap the line as the forecast ages, which moves the map. */
+const MIN_WIDTH_FOR_PREFIX = 375;
+
 interface SamplingLineProps {
   grid: ForecastGrid | null;
   isLoading: boolean;
@@ -19,10 +23,11 @@ interface SamplingLineProps {
 export function SamplingLine({ grid, isLoading }: SamplingLineProps) {
   const { usesMiles } = useLocalePreferences();
   const nowMs = useNowMs();
+  const { width } = useSafeAreaFrame();
   const labels = grid
     ? [
         `Sampled about every ${formatSpacing(computeSampleSpacingKm(grid.layout), usesMiles)}`,
-        formatAge(nowMs - getOldestFetchTimeMs(grid.points)),
+        `${width < MIN_WIDTH_FOR_PREFIX ? '' : 'Updated '}${formatAge(nowMs - getOldestFetchTimeMs(grid.points))}`,
       ]
     : [isLoading ? 'Loading the forecast…' : 'No forecast for this view'];
   return (

@@ -1,5 +1,5 @@
 import type { ScreenRectangle } from '@/domain/bestPlaces/listCandidates';
-import type { EdgeInsets, Size } from '@/domain/geo/viewport';
+import type { EdgeInsets, Size, Viewport } from '@/domain/geo/viewport';
 import { SCREEN_MARGIN } from '@/theme';
 
 export const PANEL_MARGIN = 8;
@@ -34,6 +34,11 @@ export interface MapLayout {
   chartHeight: number;
   isHeaderVisible: boolean;
   padding: EdgeInsets;
+  /**
+   * The map above the panel, which the forecast grid must cover. Sampling under the panel would
+   * waste a third of the nodes. The sheet does not change it, so that opening one costs no grid.
+   */
+  forecastArea: Omit<Viewport, 'camera'>;
 }
 
 export function computeMapLayout(measurements: MapMeasurements): MapLayout {
@@ -53,6 +58,10 @@ export function computeMapLayout(measurements: MapMeasurements): MapLayout {
       right: GAP,
       bottom: sheetHeight > 0 ? sheetHeight : panelBottom + panelHeight,
       left: GAP,
+    },
+    forecastArea: {
+      size: { width: size.width, height: size.height - panelBottom - panelHeight },
+      padding: { top: headerBottom, right: 0, bottom: 0, left: 0 },
     },
   };
 }

@@ -50,6 +50,7 @@ export const SliderScale = memo(function SliderScale(props: SliderScaleProps) {
   const scale = { windowStartMs, width };
   const endMs = windowStartMs + TRACK_DURATION_MS;
   const events = listSunEvents(center, windowStartMs, endMs);
+  const ticks = listTimeTicks(windowStartMs, endMs, zone);
   return (
     <View pointerEvents="none">
       <View className="items-center justify-center" style={{ height: EVENT_ROW_HEIGHT }}>
@@ -65,6 +66,15 @@ export const SliderScale = memo(function SliderScale(props: SliderScaleProps) {
         )}
       </View>
       <View style={{ height: chartHeight }}>
+        {ticks
+          .filter(({ kind }) => kind === 'dayStart')
+          .map(({ timeMs }) => (
+            <View
+              key={timeMs}
+              className="absolute -bottom-7 top-0 w-px bg-white/15"
+              style={{ left: getTrackX(timeMs, scale) }}
+            />
+          ))}
         {series && chartHeight > 0 && (
           <MetricCurves series={series} width={width} height={chartHeight} />
         )}
@@ -73,7 +83,7 @@ export const SliderScale = memo(function SliderScale(props: SliderScaleProps) {
       <View>
         {/* The labels are positioned absolutely, so this blank line gives the row its height. */}
         <AppText variant="micro"> </AppText>
-        {listTimeTicks(windowStartMs, endMs, zone).map(({ kind, timeMs, date }) => (
+        {ticks.map(({ kind, timeMs, date }) => (
           <TrackLabel key={timeMs} x={getTrackX(timeMs, scale)}>
             {kind === 'dayStart' ? (
               <AppText variant="microStrong">{formatShortWeekday(date)}</AppText>

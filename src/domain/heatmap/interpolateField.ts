@@ -1,15 +1,18 @@
+import { clamp } from '../math';
+
 import type { PixelAxis } from './pixelAxis';
 
 /** Node values by row from the north, then by column from the west. Null is missing data. */
 export type NodeField = readonly (readonly (number | null)[])[];
 
-/** The harmonic mean of the adjacent slopes (Fritsch and Butland), which never overshoots. */
+/** The mean of the adjacent slopes, limited so that the curve never overshoots (Hyman, 1983). */
 function computeTangent(values: readonly number[], index: number): number {
   const value = values[index] ?? 0;
   const slopeBefore = value - (values[index - 1] ?? value);
   const slopeAfter = (values[index + 1] ?? value) - value;
-  const product = slopeBefore * slopeAfter;
-  return product > 0 ? (2 * product) / (slopeBefore + slopeAfter) : 0;
+  if (slopeBefore * slopeAfter <= 0) return 0;
+  const limit = 3 * Math.min(Math.abs(slopeBefore), Math.abs(slopeAfter));
+  return clamp((slopeBefore + slopeAfter) / 2, -limit, limit);
 }
 
 /** Writes a monotone cubic through `values` to `output`, one entry per pixel of `axis`. */
