@@ -13,14 +13,14 @@ export interface WeatherDetail {
   text: string | null;
 }
 
-function formatVisibility(visibilityM: number, usesMiles: boolean): string {
+export function formatVisibility(visibilityM: number, usesMiles: boolean): string {
   if (!usesMiles && visibilityM < 1000) return `${Math.floor(visibilityM / 10) * 10} m`;
   const distance = visibilityM / (usesMiles ? METERS_PER_MILE : 1000);
   if (distance < 0.1) return 'Under 0.1 mi';
   return `${distance.toFixed(distance < WHOLE_DISTANCE_MIN ? 1 : 0)} ${usesMiles ? 'mi' : 'km'}`;
 }
 
-function formatWind(windKmh: number, usesMiles: boolean): string {
+export function formatWind(windKmh: number, usesMiles: boolean): string {
   return usesMiles
     ? `${Math.round((windKmh * 1000) / METERS_PER_MILE)} mph`
     : `${Math.round(windKmh)} km/h`;
