@@ -11,6 +11,8 @@ const CHARACTER_WIDTH = 6.5;
 /** The minimum distances between two labels, in dp. */
 const HORIZONTAL_GAP = 24;
 const VERTICAL_GAP = 44;
+/** Keeps labels off the data credits at the bottom of the padded area. */
+const CREDIT_CLEARANCE = 32;
 const LABEL_COLOR = '#DDE3EE';
 
 interface Label extends ScreenPoint {
@@ -27,7 +29,8 @@ function isOverlapping(first: Label, second: Label): boolean {
   );
 }
 
-function selectLabels(tiles: readonly PositionedTile[], { camera, size }: Viewport): Label[] {
+function selectLabels(tiles: readonly PositionedTile[], viewport: Viewport): Label[] {
+  const { camera, size, padding } = viewport;
   const candidates = tiles
     .flatMap(({ key, tile, x, y, scale }) =>
       tile.towns
@@ -42,7 +45,7 @@ function selectLabels(tiles: readonly PositionedTile[], { camera, size }: Viewpo
         })),
     )
     .filter(({ x, width }) => x > width / 2 && x < size.width - width / 2)
-    .filter(({ y }) => y > VERTICAL_GAP && y < size.height)
+    .filter(({ y }) => y > VERTICAL_GAP && y < size.height - padding.bottom - CREDIT_CLEARANCE)
     .sort((left, right) => left.minZoom - right.minZoom);
 
   const labels: Label[] = [];

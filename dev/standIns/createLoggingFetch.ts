@@ -14,7 +14,11 @@ export function createLoggingFetch(controls: ControlStore): AppDependencies['fet
     const request = { id, timeMs: Date.now() + clockOffsetMs, pointCount: countRequestPoints(url) };
     const recordOutcome = (outcome: LoggedRequest['outcome']) =>
       controls.setState((state) => ({
-        requests: state.requests.toSpliced(id, 1, { ...request, outcome }),
+        requests: [
+          ...state.requests.slice(0, id),
+          { ...request, outcome },
+          ...state.requests.slice(id + 1),
+        ],
       }));
 
     recordOutcome('pending');

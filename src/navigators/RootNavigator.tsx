@@ -6,6 +6,8 @@ import {
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AboutScreen } from '@/screens/AboutScreen';
+import { CountriesScreen } from '@/screens/CountriesScreen';
 import { MapScreen } from '@/screens/MapScreen';
 import { SavedSpotsScreen } from '@/screens/SavedSpotsScreen';
 import { colors } from '@/theme';
@@ -28,6 +30,8 @@ export function RootNavigator() {
         <Stack.Screen name="Map" component={MapScreen} />
         <Stack.Group screenOptions={pushedScreenOptions}>
           <Stack.Screen name="SavedSpots" component={SavedSpotsScreen} />
+          <Stack.Screen name="Countries" component={CountriesScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
