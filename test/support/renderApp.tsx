@@ -84,8 +84,9 @@ export async function tapMap(coordinates: Coordinates) {
   await act(async () => getMapProps().onPress(coordinates));
 }
 
+/** Does not await the handler, whose promise may need the fake timers to advance. */
 export async function pressButton(name: string | RegExp) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 }
 
 /** Calls the most recent interceptor, as Android does. Returns whether there was one. */
