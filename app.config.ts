@@ -72,6 +72,8 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    // The app is in English only, and a mirrored layout would reverse the time slider.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
