@@ -15,7 +15,9 @@ const launchParametersSchema = z.object({
   lat: z.coerce.number().min(-90).max(90).optional(),
   lon: z.coerce.number().min(-180).max(180).optional(),
   zoom: z.coerce.number().optional(),
-  clockTime: z.iso.datetime({ offset: true }).optional(),
+  clockTime: z
+    .union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })])
+    .optional(),
   /** How far the phone's clock is ahead of the weather server's. */
   clockErrorHours: z.coerce.number().default(0),
   weatherServerMode: z.enum(SERVER_MODES).default('ok'),

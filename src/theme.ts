@@ -69,6 +69,7 @@ export const fonts = {
 
 export const typography = {
   display: { fontFamily: fonts.light, fontSize: 44, lineHeight: 52 },
+  displayCompact: { fontFamily: fonts.light, fontSize: 30, lineHeight: 36 },
   title: { fontFamily: fonts.semibold, fontSize: 28, lineHeight: 38 },
   heading: { fontFamily: fonts.semibold, fontSize: 20, lineHeight: 28 },
   time: { fontFamily: fonts.medium, fontSize: 20, lineHeight: 28 },

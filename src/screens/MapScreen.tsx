@@ -64,7 +64,6 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
   );
   const best = useBestInView(grid, viewport, obstacles);
   const locateMe = useLocateMe();
-  const openCountries = () => navigation.navigate('Countries');
 
   return (
     // On Android the map stays mounted under the other screens, where TalkBack would find it.
@@ -84,11 +83,16 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
           <MapHeader
             center={camera.center}
             zone={zone}
+            isCompact={layout.isCompact}
             fetchedAtMs={grid && getOldestFetchTimeMs(grid.points)}
             onCardLayout={handleHeaderLayout}
           />
           <View pointerEvents="box-none" className="gap-2">
-            <IconButton icon="earth" label="Countries" onPress={openCountries} />
+            <IconButton
+              icon="earth"
+              label="Countries"
+              onPress={() => navigation.navigate('Countries')}
+            />
             <IconButton
               icon="bookmark-outline"
               label="Saved spots"
@@ -111,13 +115,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
         >
           <View pointerEvents="box-none" className="z-10 -mb-4 flex-row items-end gap-2 px-4">
             <View pointerEvents="box-none" className="flex-1">
-              <MapNotice
-                kind={noticeKind}
-                forecast={forecast}
-                best={best}
-                zone={zone}
-                onOpenCountries={openCountries}
-              />
+              <MapNotice kind={noticeKind} forecast={forecast} best={best} zone={zone} />
             </View>
             <LocateButton {...locateMe} />
           </View>
@@ -132,7 +130,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
             zone={zone}
             outlooks={best.outlooks}
             width={size.width - 2 * PANEL_MARGIN}
-            chartHeight={layout.chartHeight}
+            isCompact={layout.isCompact}
             onLayout={handlePanelLayout}
           />
         </View>

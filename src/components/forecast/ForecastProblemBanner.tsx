@@ -8,9 +8,9 @@ import { useNowMs } from '@/hooks/useNow';
 import { Banner } from '../ui/Banner';
 
 const RETRY_BANNERS = {
-  timeout: { icon: 'timer-sand', message: 'The forecast took too long to load' },
+  timeout: { icon: 'timer-sand', message: 'The forecast timed out' },
   unreachable: { icon: 'wifi-alert', message: 'Can’t reach the forecast service' },
-  service: { icon: 'cloud-alert', message: 'The forecast service had a problem' },
+  service: { icon: 'cloud-alert', message: 'Couldn’t load the forecast' },
 } as const;
 
 /** Longer back-offs show the time of day instead of seconds. */

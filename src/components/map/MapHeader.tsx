@@ -30,12 +30,13 @@ const PHASE_APPEARANCE: Record<LightPhase, { label: string; color: ColorName }> 
 interface MapHeaderProps {
   center: Coordinates;
   zone: PlaceZone;
+  isCompact: boolean;
   fetchedAtMs: number | null;
   /** Measures the card alone, so that a chip that comes and goes does not move the map. */
   onCardLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function MapHeader({ center, zone, fetchedAtMs, onCardLayout }: MapHeaderProps) {
+export function MapHeader({ center, zone, isCompact, fetchedAtMs, onCardLayout }: MapHeaderProps) {
   const { uses24HourClock } = useLocalePreferences();
   const nowMs = useNowMs();
   const timeMs = useSelectedTimeMs();
@@ -46,7 +47,7 @@ export function MapHeader({ center, zone, fetchedAtMs, onCardLayout }: MapHeader
       <View
         accessible
         onLayout={onCardLayout}
-        className="min-w-52 max-w-full rounded-3xl border border-panelBorder bg-panel px-4 pb-2.5 pt-3"
+        className={`min-w-52 max-w-full rounded-3xl border border-panelBorder bg-panel px-4 ${isCompact ? 'py-2' : 'pb-2.5 pt-3'}`}
       >
         <AppText
           variant="label"
@@ -60,7 +61,7 @@ export function MapHeader({ center, zone, fetchedAtMs, onCardLayout }: MapHeader
           </AppText>
         </AppText>
         <View className="flex-row items-baseline gap-1.5">
-          <AppText variant="display" allowFontScaling={false}>
+          <AppText variant={isCompact ? 'displayCompact' : 'display'} allowFontScaling={false}>
             {getApproximationMark(zone) + digits}
           </AppText>
           {period && (

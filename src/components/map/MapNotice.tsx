@@ -52,11 +52,10 @@ interface MapNoticeProps {
   forecast: ForecastQuery<ForecastGrid | null>;
   best: BestInView;
   zone: PlaceZone;
-  onOpenCountries: () => void;
 }
 
 /** The one most important thing to say about the map. */
-export function MapNotice({ kind, forecast, best, zone, onOpenCountries }: MapNoticeProps) {
+export function MapNotice({ kind, forecast, best, zone }: MapNoticeProps) {
   const { data, problem, refresh } = forecast;
   if (kind === 'problem' && problem) {
     return (
@@ -88,7 +87,6 @@ export function MapNotice({ kind, forecast, best, zone, onOpenCountries }: MapNo
         tone="info"
         icon="magnify-plus-outline"
         message="Zoom in, pick a country or find your location"
-        action={{ label: 'Pick', accessibilityLabel: 'Pick a country', onPress: onOpenCountries }}
       />
     );
   }

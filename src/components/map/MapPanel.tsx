@@ -18,6 +18,7 @@ import { Legend } from './Legend';
 import { SamplingLine } from './SamplingLine';
 
 const BORDER_WIDTH = 1;
+const CHART_HEIGHT = 30;
 
 interface MapPanelProps {
   grid: ForecastGrid | null;
@@ -27,13 +28,13 @@ interface MapPanelProps {
   zone: PlaceZone;
   outlooks: EventOutlook[];
   width: number;
-  chartHeight: number;
+  isCompact: boolean;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
 /** The floating bottom panel: what the map shows, and for when. */
 export function MapPanel(props: MapPanelProps) {
-  const { grid, isLoading, center, centerPoint, zone, outlooks, width, chartHeight } = props;
+  const { grid, isLoading, center, centerPoint, zone, outlooks, width, isCompact } = props;
   const windowStartMs = useWindowStartMs();
   // The grid comes first, so that the curves agree with the colour under the crosshair.
   const series = useMemo(
@@ -44,6 +45,7 @@ export function MapPanel(props: MapPanelProps) {
   );
   return (
     <View
+      testID="map-panel"
       onLayout={props.onLayout}
       className="gap-1.5 self-center rounded-panel border-panelBorder bg-panel py-2"
       style={{ width, borderWidth: BORDER_WIDTH }}
@@ -59,7 +61,7 @@ export function MapPanel(props: MapPanelProps) {
         center={center}
         zone={zone}
         series={series}
-        chartHeight={chartHeight}
+        chartHeight={isCompact ? 0 : CHART_HEIGHT}
         width={width - 2 * BORDER_WIDTH}
       />
       <View className="flex-row items-center gap-1.5 px-2">

@@ -15,9 +15,7 @@ const BUTTON_COLUMN_HEIGHT = 3 * BUTTON_SIZE + 2 * GAP;
 const CHIP_ROW_HEIGHT = 32;
 /** The header gives way to a sheet that would leave less map than this below it. */
 const MIN_CLEAR_HEIGHT = 128;
-/** Below this screen height, the panel drops its chart. */
-const MIN_HEIGHT_FOR_CHART = 720;
-const CHART_HEIGHT = 30;
+const MIN_REGULAR_HEIGHT = 720;
 
 export interface MapMeasurements {
   size: Size;
@@ -31,7 +29,8 @@ export interface MapMeasurements {
 export interface MapLayout {
   top: number;
   panelBottom: number;
-  chartHeight: number;
+  /** On a short screen the panel drops its chart and the header shrinks. */
+  isCompact: boolean;
   isHeaderVisible: boolean;
   padding: EdgeInsets;
   /**
@@ -51,7 +50,7 @@ export function computeMapLayout(measurements: MapMeasurements): MapLayout {
   return {
     top,
     panelBottom,
-    chartHeight: size.height >= MIN_HEIGHT_FOR_CHART ? CHART_HEIGHT : 0,
+    isCompact: size.height < MIN_REGULAR_HEIGHT,
     isHeaderVisible,
     padding: {
       top: isHeaderVisible ? headerBottom : insets.top,

@@ -6,6 +6,7 @@ import { useLocalePreferences } from '@/contexts/LocalePreferencesContext';
 import type { EventOutlook } from '@/domain/bestPlaces/listEventOutlooks';
 import { formatWeekdayAndTime } from '@/domain/time/formatTime';
 import type { PlaceZone } from '@/domain/time/placeZone';
+import { useElementSize } from '@/hooks/useElementSize';
 import { useWindowStartMs } from '@/hooks/useNow';
 import { useSelectTime, useSettledTimeMs } from '@/hooks/useSelectedTime';
 
@@ -16,9 +17,6 @@ import { Icon } from '../ui/Icon';
 
 import { TimeChip } from './TimeChip';
 
-/** The width of the previous chip that stays visible when the row scrolls to the selected one. */
-const SCROLL_MARGIN = 64;
-
 /** One-tap chips for now and for each coming sunrise and sunset, with its best values in view. */
 export function TimeChips({ outlooks, zone }: { outlooks: EventOutlook[]; zone: PlaceZone }) {
   const { uses24HourClock } = useLocalePreferences();
@@ -26,25 +24,27 @@ export function TimeChips({ outlooks, zone }: { outlooks: EventOutlook[]; zone: 
   const settledTimeMs = useSettledTimeMs();
   const selectTime = useSelectTime();
   const isMotionReduced = useReducedMotion();
+  const [{ width }, handleLayout] = useElementSize();
   const scrollViewRef = useRef<ScrollView>(null);
-  const offsetsByIndex = useRef(new Map<number, number>());
+  const middlesByIndex = useRef(new Map<number, number>());
   const selectedIndex = [windowStartMs, ...outlooks.map(({ stepTimeMs }) => stepTimeMs)].indexOf(
     settledTimeMs,
   );
 
   useEffect(() => {
-    const offset = offsetsByIndex.current.get(selectedIndex);
-    if (offset === undefined) return;
-    const x = Math.max(0, offset - SCROLL_MARGIN);
+    const middleX = middlesByIndex.current.get(selectedIndex);
+    if (middleX === undefined) return;
+    const x = Math.max(0, middleX - width / 2);
     scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [selectedIndex, isMotionReduced]);
+  }, [selectedIndex, width, isMotionReduced]);
 
-  const recordOffset = (index: number, { nativeEvent }: LayoutChangeEvent) =>
-    offsetsByIndex.current.set(index, nativeEvent.layout.x);
+  const recordMiddle = (index: number, { nativeEvent: { layout } }: LayoutChangeEvent) =>
+    middlesByIndex.current.set(index, layout.x + layout.width / 2);
 
   return (
     <ScrollView
       ref={scrollViewRef}
+      onLayout={handleLayout}
       horizontal
       showsHorizontalScrollIndicator={false}
       className="flex-1 rounded-control"
@@ -54,7 +54,7 @@ export function TimeChips({ outlooks, zone }: { outlooks: EventOutlook[]; zone: 
         label="Now"
         isSelected={settledTimeMs === windowStartMs}
         onPress={() => selectTime(windowStartMs)}
-        onLayout={(event) => recordOffset(0, event)}
+        onLayout={(event) => recordMiddle(0, event)}
       >
         <AppText variant="label">Now</AppText>
       </TimeChip>
@@ -68,7 +68,7 @@ export function TimeChips({ outlooks, zone }: { outlooks: EventOutlook[]; zone: 
             label={`${label} ${time}${bestValues}`}
             isSelected={settledTimeMs === stepTimeMs}
             onPress={() => selectTime(stepTimeMs)}
-            onLayout={(layoutEvent) => recordOffset(index + 1, layoutEvent)}
+            onLayout={(layoutEvent) => recordMiddle(index + 1, layoutEvent)}
           >
             <View className="flex-row items-center gap-1.5">
               <Icon name={icon} color={color} size={15} />

@@ -3,8 +3,9 @@ import { getRankScore, MEDIUM_LEVEL_MIN, rateMetric, type Rating } from '../fore
 
 import type { Candidate } from './listCandidates';
 
-export const MAX_BEST_PLACE_COUNT = 3;
-export const MIN_MARKER_DISTANCE_DP = 88;
+const MAX_BEST_PLACE_COUNT = 3;
+/** Markers are wider than they are tall. Either distance keeps two apart. */
+const MIN_MARKER_DISTANCE_DP = { x: 96, y: 64 };
 
 export interface RatedPlace extends Candidate {
   rating: Rating;
@@ -45,9 +46,15 @@ function listLocalMaxima(rankedPlaces: readonly RatedPlace[]): RatedPlace[] {
   );
 }
 
+function getTopRankScore([topPlace]: readonly RatedPlace[]): number {
+  return topPlace ? getRankScore(topPlace.rating) : 0;
+}
+
 function areSpacedApart(first: Candidate, second: Candidate): boolean {
-  const { x, y } = first.screenPoint;
-  return Math.hypot(x - second.screenPoint.x, y - second.screenPoint.y) >= MIN_MARKER_DISTANCE_DP;
+  return (
+    Math.abs(first.screenPoint.x - second.screenPoint.x) >= MIN_MARKER_DISTANCE_DP.x ||
+    Math.abs(first.screenPoint.y - second.screenPoint.y) >= MIN_MARKER_DISTANCE_DP.y
+  );
 }
 
 /** The places to mark. In "both", the metrics take turns, so that neither crowds the other out. */
@@ -56,9 +63,9 @@ export function findBestPlaces(
   layer: Layer,
   timeMs: number,
 ): RatedPlace[] {
-  const maximaByMetric = listLayerMetrics(layer).map((metric) =>
-    listLocalMaxima(rankPlaces(candidates, metric, timeMs)),
-  );
+  const maximaByMetric = listLayerMetrics(layer)
+    .map((metric) => listLocalMaxima(rankPlaces(candidates, metric, timeMs)))
+    .sort((first, second) => getTopRankScore(second) - getTopRankScore(first));
   const bestPlaces: RatedPlace[] = [];
   for (let round = 0; round < MAX_BEST_PLACE_COUNT; round++) {
     for (const maxima of maximaByMetric) {

@@ -38,7 +38,7 @@ const STATES = {
     lat: 78.2,
     lon: 15.6,
     zoom: 6,
-    clockTime: '2027-06-21T10:00Z',
+    clockTime: '2027-06-21T10:00:00Z',
     expectedText: /^Sampled/,
   },
   'long-zone-12-hour': {
@@ -69,7 +69,7 @@ test('location unavailable', async ({ app, page }) => {
 test('stale, with low confidence and beyond the stored hours', async ({ app, page }) => {
   await app.open(LAKE_DISTRICT);
   await app.getHeatmapUri();
-  await app.relaunch({ weatherServerMode: 'offline', clockTime: '2026-10-15T05:30Z' });
+  await app.relaunch({ weatherServerMode: 'offline', clockTime: '2026-10-15T05:30:00Z' });
   await expect(page.getByText(/^Stale since/)).toBeVisible();
   await app.takeScreenshot('map-stale');
 
