@@ -3,7 +3,8 @@ import { createStore, type StoreApi, useStore } from 'zustand';
 import type { Layer } from '@/domain/forecast/forecastPoint';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import type { Camera } from '@/domain/geo/viewport';
-import type { Settings, SpotSortOrder } from '@/services/settings';
+import type { SpotSortOrder } from '@/domain/savedSpots/rankSpots';
+import type { Settings } from '@/services/settings';
 
 import { createRequiredContext } from './createRequiredContext';
 

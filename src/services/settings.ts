@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_ZOOM, MIN_ZOOM } from '@/domain/geo/viewport';
 import { clamp } from '@/domain/math';
+import { SPOT_SORT_ORDERS } from '@/domain/savedSpots/rankSpots';
 import type { KeyValueStorage } from '@/types/AppDependencies';
 
 export const SETTINGS_KEY = 'mistlight.settings';
@@ -18,11 +19,10 @@ const settingsSchema = z.object({
     })
     .catch(WORLD_CAMERA),
   layer: z.enum(['fog', 'high', 'both']).catch('both'),
-  spotSortOrder: z.enum(['fog', 'sky', 'newest']).catch('fog'),
+  spotSortOrder: z.enum(SPOT_SORT_ORDERS).catch('fog'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
-export type SpotSortOrder = Settings['spotSortOrder'];
 
 /** Missing or unreadable settings load as the defaults. */
 export async function loadSettings(storage: KeyValueStorage): Promise<Settings> {

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -39,14 +39,15 @@ export function ToastHost() {
   return (
     <View className="absolute left-4 right-4" style={{ top: insets.top + 8 }}>
       <Animated.View key={message} entering={FadeInUp.duration(MOTION_DURATION_MS)}>
-        <View className="rounded-card bg-day">
+        {/* A tap dismisses the toast, which can cover a screen's back button. */}
+        <Pressable accessible={false} onPress={dismissToast} className="rounded-card bg-day">
           <Banner
             icon={TONE_ICONS[tone]}
             message={message}
             tone={tone === 'error' ? 'warning' : 'info'}
             action={{ label: action?.label ?? 'OK', onPress: handleAction }}
           />
-        </View>
+        </Pressable>
       </Animated.View>
     </View>
   );

@@ -5,7 +5,8 @@ import { getCoordinatesKey } from '../geo/coordinates';
 import type { SavedSpot } from './savedSpot';
 import { computeSpotOutlook, type RatedEvent, type SpotOutlook } from './spotOutlook';
 
-export type SpotSortOrder = 'fog' | 'sky' | 'newest';
+export const SPOT_SORT_ORDERS = ['fog', 'sky', 'newest'] as const;
+export type SpotSortOrder = (typeof SPOT_SORT_ORDERS)[number];
 
 export interface BestSpot extends RatedEvent {
   outlook: SpotOutlook;
