@@ -43,7 +43,8 @@ export function SavedSpotsScreen({ navigation }: ScreenProps<'SavedSpots'>) {
 
   return (
     <View className="flex-1">
-      <View className="flex-1" aria-hidden={hasDialog}>
+      {/* Not collapsable: a change of `aria-hidden` would otherwise re-parent the native list. */}
+      <View className="flex-1" collapsable={false} aria-hidden={hasDialog}>
         <ScreenBackdrop>
           <ScreenToolbar onBack={navigation.goBack}>
             {status === 'ready' && (

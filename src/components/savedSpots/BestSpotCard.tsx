@@ -16,6 +16,7 @@ import { colors, ramps } from '@/theme';
 import { METRIC_APPEARANCE, SUN_EVENT_APPEARANCE } from '../forecast/appearance';
 import { describeMetric, LEVEL_COLORS } from '../forecast/MetricBadge';
 import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 
 import { CaveatNotes } from './CaveatNotes';
@@ -24,6 +25,11 @@ import { BEST_LABELS, describeCaveats } from './rowText';
 const LOW_LEVEL_HEADINGS: Record<Metric, string> = {
   fog: 'Little fog at your spots · best chance',
   high: 'Little high cloud at your spots · best chance',
+};
+
+const ZERO_VALUE_MESSAGES: Record<Metric, string> = {
+  fog: 'No fog is forecast at your spots for the coming sunrises.',
+  high: 'No high cloud is forecast at your spots for the coming sunrises and sunsets.',
 };
 
 interface BestSpotCardProps {
@@ -36,6 +42,17 @@ export function BestSpotCard({ bestSpot, onPress }: BestSpotCardProps) {
   const { metric, value, caution } = rating;
   const { uses24HourClock } = useLocalePreferences();
   const nowMs = useNowMs();
+
+  if (value === 0) {
+    return (
+      <Card className="flex-row items-center gap-3 p-4">
+        <Icon name="weather-sunny" size={24} color="secondary" />
+        <AppText variant="control" className="flex-1">
+          {ZERO_VALUE_MESSAGES[metric]}
+        </AppText>
+      </Card>
+    );
+  }
 
   const level = getLevel(value);
   const metricAppearance = METRIC_APPEARANCE[metric];

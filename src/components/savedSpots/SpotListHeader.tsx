@@ -6,6 +6,7 @@ import { resolveSpotZone } from '@/domain/savedSpots/spotOutlook';
 import type { ForecastQuery } from '@/hooks/forecast/forecastQuery';
 
 import { ForecastAge } from '../forecast/ForecastAge';
+import { ForecastNote } from '../forecast/ForecastNote';
 import { ForecastProblemBanner } from '../forecast/ForecastProblemBanner';
 import { ScreenTitle } from '../ui/ScreenTitle';
 
@@ -41,6 +42,14 @@ export function SpotListHeader({ ranking, onOpenBestSpot }: SpotListHeaderProps)
           />
         )}
         {bestSpot && <BestSpotCard bestSpot={bestSpot} onPress={() => onOpenBestSpot(bestSpot)} />}
+        {bestSpot && points.length < outlooks.length && (
+          <View className="px-1">
+            <ForecastNote
+              icon="progress-clock"
+              label={`Only ${points.length} of ${outlooks.length} spots compared so far`}
+            />
+          </View>
+        )}
         {!bestSpot && isLoading && <SkeletonCard label="Finding the best spot" />}
         {points.length > 0 && zone && (
           <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-1">

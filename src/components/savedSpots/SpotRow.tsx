@@ -65,6 +65,7 @@ export const SpotRow = memo(function SpotRow(props: SpotRowProps) {
       >
         <Pressable
           role="button"
+          testID="saved-spot-row"
           aria-label={describeRow(outlook, text)}
           accessibilityHint="Opens the spot on the map"
           accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -19,6 +19,25 @@ const NEXT_APPEARANCE = {
   polarNight: { icon: 'weather-night', color: 'blueText' },
 } as const;
 
+function OtherBestEvent({ label, kind, time, value, caveats }: NonNullable<RowText['otherBest']>) {
+  const { icon, color } = SUN_EVENT_APPEARANCE[kind];
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-0.5 border-t border-cardBorder pt-2">
+      <View className="shrink flex-row flex-wrap items-center gap-x-1.5">
+        <AppText variant="caption" color="secondary">
+          {label}
+        </AppText>
+        <AppText variant="strong" color={LEVEL_COLORS[getLevel(value)].text}>
+          {value}%
+        </AppText>
+        <Icon name={icon} size={14} color={color} />
+        <AppText variant="caption">{time}</AppText>
+      </View>
+      <CaveatNotes {...caveats} />
+    </View>
+  );
+}
+
 interface SpotSummaryProps {
   outlook: SpotOutlook;
   text: RowText;
@@ -64,18 +83,7 @@ export function SpotSummary({ outlook, text, isLoading }: SpotSummaryProps) {
           <Skeleton width="100%" height={SPARKLINE_HEIGHT} />
         </View>
       )}
-      {otherBest && (
-        <View className="flex-row flex-wrap gap-x-3 border-t border-cardBorder pt-2">
-          <AppText variant="caption" color="secondary">
-            {otherBest.label}{' '}
-            <AppText variant="strong" color={LEVEL_COLORS[getLevel(otherBest.value)].text}>
-              {otherBest.value}%
-            </AppText>{' '}
-            at {otherBest.time}
-          </AppText>
-          <CaveatNotes {...otherBest.caveats} />
-        </View>
-      )}
+      {otherBest && <OtherBestEvent {...otherBest} />}
     </View>
   );
 }

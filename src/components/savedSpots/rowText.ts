@@ -5,6 +5,7 @@ import {
   resolveSpotZone,
   type SpotOutlook,
 } from '@/domain/savedSpots/spotOutlook';
+import type { SunEventKind } from '@/domain/solar/sunEvents';
 import { isLowConfidence } from '@/domain/time/forecastWindow';
 import { formatUtcOffset, formatWeekdayAndTime } from '@/domain/time/formatTime';
 import type { PlaceZone } from '@/domain/time/placeZone';
@@ -27,7 +28,13 @@ export interface RowText {
   next: string;
   zoneName: string;
   nextCaveats: Caveats;
-  otherBest: { label: string; time: string; value: number; caveats: Caveats } | null;
+  otherBest: {
+    label: string;
+    kind: SunEventKind;
+    time: string;
+    value: number;
+    caveats: Caveats;
+  } | null;
 }
 
 /** "London" for Europe/London, or the offset of a zone with no name. */
@@ -61,7 +68,8 @@ export function createRowText(
     nextCaveats: getNextCaveats(outlook, nowMs),
     otherBest: best && {
       label: BEST_LABELS[metric],
-      time: `${best.event.kind} ${formatTime(best.event.timeMs)}`,
+      kind: best.event.kind,
+      time: formatTime(best.event.timeMs),
       value: best.rating.value,
       caveats: {
         cautions: best.rating.caution ? [best.rating.caution] : [],
@@ -90,7 +98,7 @@ export function describeRow({ spot, next }: SpotOutlook, text: RowText): string 
       : [text.next];
   const bestParts = otherBest
     ? [
-        `${otherBest.label} ${otherBest.value}% at ${otherBest.time}`,
+        `${otherBest.label} ${otherBest.value}% at ${otherBest.kind} ${otherBest.time}`,
         ...describeCaveats(otherBest.caveats),
       ]
     : [];

@@ -1,4 +1,4 @@
-import { COMMON_HTML, EntityDecoder } from '@nodable/entities';
+import { ALL_ENTITIES, EntityDecoder } from '@nodable/entities';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 
@@ -7,7 +7,7 @@ import type { Waypoint } from './waypoint';
 /** 10 MB by either definition of a megabyte. */
 export const MAX_GPX_SIZE_BYTES = 10 * 1024 * 1024;
 
-export type GpxProblem = 'notGpx' | 'damaged' | 'noWaypoints';
+export type GpxProblem = 'empty' | 'notGpx' | 'damaged' | 'noWaypoints';
 
 export type GpxResult = { status: 'parsed'; waypoints: Waypoint[] } | { status: GpxProblem };
 
@@ -37,6 +37,14 @@ interface XmlDocument {
   wpt?: unknown[];
 }
 
+/** Track points are nearly all of a large file, and the parser takes seconds to skip them on Hermes. */
+function removeTrackPoints(text: string): string {
+  return text
+    .split('<trkseg>')
+    .map((part, index) => (index === 0 ? part : part.slice(Math.max(0, part.indexOf('</trkseg>')))))
+    .join('<trkseg>');
+}
+
 function parseXml(text: string): XmlDocument {
   return new XMLParser({
     ignoreAttributes: false,
@@ -46,9 +54,9 @@ function parseXml(text: string): XmlDocument {
     // A name such as "007" stays text, and keeps the spaces around a CDATA section.
     parseTagValue: false,
     trimValues: false,
-    entityDecoder: new EntityDecoder({ namedEntities: COMMON_HTML }),
+    entityDecoder: new EntityDecoder({ namedEntities: ALL_ENTITIES }),
     isArray: (tagName) => tagName === 'wpt' || tagName === 'name',
-    // Tracks are most of a large file. A stop node is skipped without building its tree.
+    // A stop node's content is not parsed, so stray HTML in a description does no harm.
     stopNodes: ['gpx.trk', 'gpx.rte', 'gpx.wpt.desc', 'gpx.wpt.cmt', 'gpx.wpt.extensions'],
   }).parse(text);
 }
@@ -62,10 +70,11 @@ function toWaypoint(element: unknown): Waypoint {
 
 /** Reads the waypoints of a GPX 1.0 or 1.1 document, and ignores its tracks and routes. */
 export function parseGpx(text: string): GpxResult {
+  if (text.trim() === '') return { status: 'empty' };
   if (!ROOT_TAG_PATTERN.test(text)) return { status: 'notGpx' };
   let document: XmlDocument;
   try {
-    document = parseXml(text);
+    document = parseXml(removeTrackPoints(text));
   } catch {
     return { status: 'damaged' };
   }

@@ -12,6 +12,7 @@ import { describeFailure } from './failureMessages';
 const PROBLEM_MESSAGES: Record<FileProblem, string> = {
   tooLarge: 'The file is larger than 10 MB. Export only its waypoints, without tracks.',
   unreadable: 'The file couldn’t be read. Check that it is downloaded, and saved as UTF-8 text.',
+  empty: 'The file is empty. Export or download it again.',
   notGpx: 'This isn’t a GPX file in UTF-8 text. Export your places as GPX and choose that file.',
   damaged: 'The GPX file is incomplete or damaged. Export or download it again.',
   noWaypoints: 'The file has no waypoints. Tracks and routes aren’t imported.',
