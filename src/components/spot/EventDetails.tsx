@@ -9,6 +9,14 @@ import { SUN_EVENT_APPEARANCE } from '../forecast/appearance';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 
+import { useIsNarrowScreen } from './useIsNarrowScreen';
+
+/** Two columns on a narrow screen. Otherwise three, of which the first has the longest label. */
+function getCellWidthClass(index: number, isNarrow: boolean): string {
+  if (isNarrow) return 'w-1/2';
+  return index % 3 === 0 ? 'w-[41%]' : 'w-[29%]';
+}
+
 interface EventDetailsProps {
   event: SunEvent;
   conditions: Conditions | null;
@@ -17,18 +25,19 @@ interface EventDetailsProps {
 
 export function EventDetails({ event, conditions, onSelectTime }: EventDetailsProps) {
   const { usesMiles } = useLocalePreferences();
+  const isNarrow = useIsNarrowScreen();
   const { icon, color } = SUN_EVENT_APPEARANCE[event.kind];
   return (
     <View className="gap-2.5 px-3 pb-3">
       {conditions && (
         <View className="flex-row flex-wrap gap-y-2 rounded-control bg-black/30 py-2.5 pl-3">
-          {listWeatherDetails(conditions.weather, usesMiles).map(({ label, text }) => (
+          {listWeatherDetails(conditions.weather, usesMiles).map(({ label, text }, index) => (
             <View
               key={label}
               accessible
               role="group"
               aria-label={`${label} ${text ?? 'not available'}`}
-              className="grow basis-[104px] pr-1"
+              className={`pr-1 ${getCellWidthClass(index, isNarrow)}`}
             >
               <AppText variant="micro" color="secondary">
                 {label}

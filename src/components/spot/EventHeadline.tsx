@@ -29,7 +29,7 @@ export function EventHeadline({ event, date, timeFormat, isDimmed }: EventHeadli
   const bearing = formatBearing(event.azimuthDeg);
   const time = formatLocalTime(event.timeMs, timeFormat);
   const textColor = isDimmed ? 'secondary' : 'primary';
-  const layoutClasses = useIsNarrowScreen() ? '' : 'flex-row flex-wrap items-center gap-x-2';
+  const layoutClasses = useIsNarrowScreen() ? '' : 'flex-row flex-wrap items-center gap-x-1.5';
 
   return (
     <View
@@ -40,7 +40,7 @@ export function EventHeadline({ event, date, timeFormat, isDimmed }: EventHeadli
     >
       <Icon name={icon} size={22} color={isDimmed ? 'secondary' : color} />
       <View className={`shrink grow ${layoutClasses}`}>
-        <AppText variant="time" color={textColor} className="min-w-[72px]">
+        <AppText variant="time" color={textColor} className="min-w-[68px]">
           {getApproximationMark(zone) + digits}
           {period && <AppText variant="microStrong" color={textColor}>{`\u00A0${period}`}</AppText>}
           {dayOffsetMark && (

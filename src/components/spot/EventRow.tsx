@@ -38,14 +38,18 @@ interface EventRowProps {
 /** A sunrise or sunset. Inside the forecast window, a tap opens its details. */
 export function EventRow(props: EventRowProps) {
   const { event, date, light, report, isLoading, showsConfidence, onSelectTime } = props;
-  const { timeFormat, nowMs } = report;
+  const { point, timeFormat, nowMs } = report;
   const [isOpen, setIsOpen] = useState(false);
   const timing = getEventTiming(event, nowMs);
   const canOpen = isForecastable(timing);
   const hasPassed = timing === 'passed';
   const conditions = assessEvent(report, event);
   const isPending = isLoading && canOpen && !conditions;
-  const sentence = conditions ? explainEvent(conditions, event.kind) : TIMING_MESSAGES[timing];
+  // Without any forecast, the sheet's banner or the skeleton gives the reason.
+  const gapMessage = point && !isLoading ? 'No forecast for this time.' : null;
+  const sentence = conditions
+    ? explainEvent(conditions, event.kind)
+    : (TIMING_MESSAGES[timing] ?? gapMessage);
 
   return (
     <View className={hasPassed ? 'opacity-75' : 'opacity-100'}>

@@ -12,6 +12,7 @@ import { ForecastAge } from '../forecast/ForecastAge';
 import { LowConfidenceNote } from '../forecast/ForecastNote';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Skeleton } from '../ui/Skeleton';
 
 import { BadgeColumnNames, BadgeColumns } from './BadgeColumns';
 import { ConditionNotes } from './ConditionNotes';
@@ -48,7 +49,12 @@ export function SelectedHourCard({ report, isLoading }: SelectedHourCardProps) {
         </View>
       </View>
       {isLoading && !conditions ? (
-        <ReasonSkeleton />
+        <>
+          <ReasonSkeleton />
+          <View className="py-1">
+            <Skeleton width="35%" height={10} />
+          </View>
+        </>
       ) : (
         <AppText variant="label">{reasons.join(' ') || 'No forecast for this hour.'}</AppText>
       )}

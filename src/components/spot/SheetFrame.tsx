@@ -1,7 +1,10 @@
 import { type BottomSheetBackgroundProps, useBottomSheet } from '@gorhom/bottom-sheet';
+import { useRef } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { EXPANDED_INDEX, HANDLE_HEIGHT, PEEK_INDEX } from './snapHeights';
+
+const MAX_TAP_DISTANCE = 8;
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return (
@@ -13,14 +16,24 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps) {
 
 /** Also a button, for gloves and screen readers. Its touch target overlaps the title. */
 export function SheetHandle() {
-  const { animatedIndex, snapToIndex } = useBottomSheet();
-  const toggleHeight = () =>
+  const { animatedIndex, animatedPosition, snapToIndex } = useBottomSheet();
+  const pressPositionRef = useRef<number | null>(null);
+
+  function toggleHeight() {
+    // The handle follows the pointer, so a drag can also end as a press.
+    const position = animatedPosition.get();
+    const dragDistance = Math.abs(position - (pressPositionRef.current ?? position));
+    pressPositionRef.current = null;
+    if (dragDistance > MAX_TAP_DISTANCE) return;
     snapToIndex(Math.round(animatedIndex.get()) === PEEK_INDEX ? EXPANDED_INDEX : PEEK_INDEX);
+  }
+
   return (
     <View className="items-center" style={{ height: HANDLE_HEIGHT }}>
       <Pressable
         role="button"
         aria-label="Expand or lower the sheet"
+        onPointerDown={() => (pressPositionRef.current = animatedPosition.get())}
         onPress={toggleHeight}
         className="h-11 w-32 items-center pt-2 active:opacity-50"
       >

@@ -32,6 +32,7 @@ function explainFog(value: number, weather: WeatherValues, caution: Caution | nu
   const spreadC = computeDewPointSpreadC(weather) ?? Infinity;
   const isSaturated = spreadC <= SATURATED_SPREAD_C;
   if (level === 'low') {
+    if (caution === 'rain') return 'Rain is more likely than fog.';
     return spreadC >= DRY_SPREAD_C
       ? 'Air is too dry for fog.'
       : 'Air is not quite damp enough for fog.';

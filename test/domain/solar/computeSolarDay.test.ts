@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { computeSolarDay } from '@/domain/solar/computeSolarDay';
 import { formatClockTime } from '@/domain/time/formatTime';

@@ -24,6 +24,7 @@ describe('explainRating', () => {
     [40, { dewC: 8 }, 'Low cloud may stay above the ground.'],
     [40, { lowCloud: 0 }, 'Air is damp enough for patches of mist.'],
     [15, { dewC: 7 }, 'Air is not quite damp enough for fog.'],
+    [15, { dewC: 7, precipitationMm: 1 }, 'Rain is more likely than fog.'],
     [0, { dewC: 2 }, 'Air is too dry for fog.'],
   ])('fog at %d with %j: %s', (value, overrides, expected) => {
     expect(explainRating('fog', value, { ...FOGGY_WEATHER, ...overrides })).toBe(expected);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatClockTime } from '@/domain/time/formatTime';
 import { addDays, countDaysBetween, getLocalDate } from '@/domain/time/localDate';
