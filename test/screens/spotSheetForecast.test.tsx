@@ -106,7 +106,7 @@ describe('the selected hour', () => {
     await tapMap(LAKE_DISTRICT);
     await waitForForecasts();
     expect(
-      getSelectedHour().getByText('Plenty of high cloud to catch low sunlight.'),
+      getSelectedHour().getByText('Plenty of high cloud to catch the light.'),
     ).toBeOnTheScreen();
   });
 });

@@ -18,6 +18,7 @@ import { EventDetails } from './EventDetails';
 import { EventHeadline } from './EventHeadline';
 import { LightTimes } from './LightTimes';
 import { ReasonSkeleton } from './ReasonSkeleton';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 const TIMING_MESSAGES: Partial<Record<EventTiming, string>> = {
   passed: 'Already passed.',
@@ -40,6 +41,7 @@ export function EventRow(props: EventRowProps) {
   const { event, date, light, report, isLoading, showsConfidence, onSelectTime } = props;
   const { point, timeFormat, nowMs } = report;
   const [isOpen, setIsOpen] = useState(false);
+  const isNarrow = useIsNarrowScreen();
   const timing = getEventTiming(event, nowMs);
   const canOpen = isForecastable(timing);
   const hasPassed = timing === 'passed';
@@ -64,7 +66,7 @@ export function EventRow(props: EventRowProps) {
           <EventHeadline event={event} date={date} timeFormat={timeFormat} isDimmed={hasPassed} />
           <BadgeColumns conditions={conditions} isLoading={isPending} />
         </View>
-        <View className="flex-row items-end pl-[30px]">
+        <View className={`flex-row items-end ${isNarrow ? 'pl-0' : 'pl-[30px]'}`}>
           <View className="flex-1">
             <LightTimes light={light} timeFormat={timeFormat} />
             {isPending && <ReasonSkeleton />}

@@ -55,7 +55,7 @@ export function SpotContent(props: SpotContentProps) {
       problem={forecast.problem}
       hasData={hasData}
       zone={report.timeFormat.zone}
-      onRetry={forecast.refresh}
+      onRetry={() => void forecast.refresh()}
     />
   );
 

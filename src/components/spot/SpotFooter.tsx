@@ -9,6 +9,7 @@ import type { SpotReport } from '@/domain/spot/spotReport';
 import { DataCredit } from '../forecast/DataCredit';
 import { Button } from '../ui/Button';
 
+/** Hands the spot to other apps, and credits the data. */
 export function SpotFooter({ report }: { report: SpotReport }) {
   const { shareText, openMapsApp } = useDependencies();
   const showToast = useShowToast();

@@ -37,7 +37,7 @@ function explainFog(value: number, weather: WeatherValues, caution: Caution | nu
       ? 'Air is too dry for fog.'
       : 'Air is not quite damp enough for fog.';
   }
-  if (caution === 'rain') return 'The damp air may be rain rather than fog.';
+  if (caution === 'rain') return 'The damp air may be rain, not fog.';
   if (caution === 'wind') return 'Air is damp, but too windy for fog to settle.';
   if (level === 'high') return explainLikelyFog(weather, isSaturated);
   if (!isSaturated && (weather.lowCloud ?? 0) >= EXTENSIVE_LOW_CLOUD_PERCENT) {
@@ -53,8 +53,8 @@ function explainHighCloud(value: number, caution: Caution | null): string {
   if (caution === 'rain') return 'The high cloud is above rain clouds.';
   if (caution === 'obscured') return 'There is high cloud, but thick cloud below it.';
   return level === 'high'
-    ? 'Plenty of high cloud to catch low sunlight.'
-    : 'Some high cloud to catch low sunlight.';
+    ? 'Plenty of high cloud to catch the light.'
+    : 'Some high cloud to catch the light.';
 }
 
 /** One plain sentence on why `metric` has `value` in `weather`. */

@@ -11,7 +11,7 @@ const assessWeather = (weather) =>
 
 const FOG_UNDER_HIGH_CLOUD = { ...FOGGY_WEATHER, lowCloud: 40, highCloud: 80 };
 const FOG_REASON = 'Air is nearly saturated and the wind is light.';
-const HIGH_CLOUD_REASON = 'Plenty of high cloud to catch low sunlight.';
+const HIGH_CLOUD_REASON = 'Plenty of high cloud to catch the light.';
 
 describe('explainRating', () => {
   test.each([
@@ -19,7 +19,7 @@ describe('explainRating', () => {
     [87, { windKmh: 12 }, 'Air is nearly saturated and visibility is very low.'],
     [70, { windKmh: null, visibilityM: null }, 'Air is nearly saturated, so fog can form.'],
     [62, { dewC: 8.5 }, 'Air is humid, with low cloud or poor visibility.'],
-    [87, { precipitationMm: 0.4 }, 'The damp air may be rain rather than fog.'],
+    [87, { precipitationMm: 0.4 }, 'The damp air may be rain, not fog.'],
     [87, { windKmh: 30 }, 'Air is damp, but too windy for fog to settle.'],
     [40, { dewC: 8 }, 'Low cloud may stay above the ground.'],
     [40, { lowCloud: 0 }, 'Air is damp enough for patches of mist.'],
@@ -32,7 +32,7 @@ describe('explainRating', () => {
 
   test.each([
     [80, {}, HIGH_CLOUD_REASON],
-    [45, {}, 'Some high cloud to catch low sunlight.'],
+    [45, {}, 'Some high cloud to catch the light.'],
     [20, {}, 'Only a little high cloud to catch the light.'],
     [5, {}, 'Almost no high cloud to catch the light.'],
     [80, { midCloud: 90 }, 'There is high cloud, but thick cloud below it.'],

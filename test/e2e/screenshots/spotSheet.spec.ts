@@ -66,7 +66,7 @@ test('spot sheet: beyond the window', async ({ app, page }) => {
 for (const [name, weatherServerMode, message] of [
   ['loading', 'timeout', /approximate/],
   ['offline', 'offline', /forecasts unavailable/],
-  ['error', 'serverError', /had a problem/],
+  ['error', 'serverError', /Retry/],
   ['back-off', 'minutelyLimit', /limit reached/],
 ] as const) {
   test(`spot sheet: ${name}`, async ({ app, page }) => {
