@@ -1,9 +1,9 @@
+import { createApp } from '@/createApp';
 import { loadSettings, saveSettings } from '@/services/settings';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ReactElement } from 'react';
 import { AppState, Linking } from 'react-native';
-
-import { createApp } from '@/createApp';
+import { useStore } from 'zustand';
 
 import { createControlStore } from './controlStore';
 import {
@@ -46,17 +46,23 @@ export async function launchPreview(host: HostDependencies): Promise<ReactElemen
     parameters.weatherServerPort ??
     process.env.EXPO_PUBLIC_WEATHER_SERVER_PORT ??
     DEFAULT_WEATHER_SERVER_PORT;
-  const App = createApp(
-    createDevDependencies({
-      controls,
-      host,
-      previewOrigin: url.origin,
-      weatherServerOrigin: `http://${url.hostname}:${weatherServerPort}`,
-    }),
-  );
+  const environment = {
+    controls,
+    host,
+    previewOrigin: url.origin,
+    weatherServerOrigin: `http://${url.hostname}:${weatherServerPort}`,
+  };
+  const SampleApp = createApp(createDevDependencies({ ...environment, isLive: false }));
+  const LiveApp = createApp(createDevDependencies({ ...environment, isLive: true }));
+
+  function SelectedApp() {
+    const isLive = useStore(controls, (state) => state.weatherServerMode === 'live');
+    return isLive ? <LiveApp /> : <SampleApp />;
+  }
+
   return (
     <PreviewShell controls={controls}>
-      <App />
+      <SelectedApp />
     </PreviewShell>
   );
 }

@@ -10,7 +10,7 @@ const FONT_SIZE = 11;
 const CHARACTER_WIDTH = 6.5;
 /** The minimum distances between two labels, in dp. */
 const HORIZONTAL_GAP = 24;
-const VERTICAL_GAP = 44;
+const VERTICAL_GAP = 40;
 /** Keeps labels off the data credits at the bottom of the padded area. */
 const CREDIT_CLEARANCE = 32;
 const LABEL_COLOR = '#DDE3EE';
@@ -18,7 +18,7 @@ const LABEL_COLOR = '#DDE3EE';
 interface Label extends ScreenPoint {
   key: string;
   name: string;
-  minZoom: number;
+  population: number;
   width: number;
 }
 
@@ -35,10 +35,10 @@ function selectLabels(tiles: readonly PositionedTile[], viewport: Viewport): Lab
     .flatMap(({ key, tile, x, y, scale }) =>
       tile.towns
         .filter(([, , , minZoom]) => minZoom <= camera.zoom)
-        .map(([name, tileX, tileY, minZoom], index) => ({
+        .map(([name, tileX, tileY, , population], index) => ({
           key: `${key}-${index}`,
           name,
-          minZoom,
+          population,
           width: name.length * CHARACTER_WIDTH,
           x: x + tileX * scale,
           y: y + tileY * scale,
@@ -46,7 +46,7 @@ function selectLabels(tiles: readonly PositionedTile[], viewport: Viewport): Lab
     )
     .filter(({ x, width }) => x > width / 2 && x < size.width - width / 2)
     .filter(({ y }) => y > VERTICAL_GAP && y < size.height - padding.bottom - CREDIT_CLEARANCE)
-    .sort((left, right) => left.minZoom - right.minZoom);
+    .sort((left, right) => right.population - left.population);
 
   const labels: Label[] = [];
   for (const candidate of candidates) {

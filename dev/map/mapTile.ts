@@ -19,12 +19,11 @@ export interface TileAddress {
 
 export type ShapeLayer = 'land' | 'lakes' | 'rivers' | 'borders' | 'coasts';
 
-export type Town = [name: string, x: number, y: number, minZoom: number];
+export type Town = [name: string, x: number, y: number, minZoom: number, population: number];
 
 export interface MapTile extends TileAddress {
   /** SVG path data. */
   paths: Record<ShapeLayer, string>;
-  /** In descending order of importance. */
   towns: Town[];
 }
 

@@ -66,7 +66,7 @@ function encodeTile({ shapes, towns }: TileContent, address: TileAddress): MapTi
       borders: encodePath(shapes.borders),
       coasts: encodePath(shapes.coasts),
     },
-    towns: towns.map(([name, x, y, minZoom]) => [name, ...convertToTileUnits([x, y]), minZoom]),
+    towns: towns.map(([name, x, y, ...rank]) => [name, ...convertToTileUnits([x, y]), ...rank]),
   };
 }
 

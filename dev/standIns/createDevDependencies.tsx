@@ -1,4 +1,4 @@
-import type { AppDependencies, ObservableValue } from '@/types/AppDependencies';
+import type { AppDependencies, ObservableValue, TextFileStore } from '@/types/AppDependencies';
 import type { MapViewProps } from '@/types/MapViewProps';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { millisecondsInHour } from 'date-fns/constants';
@@ -17,16 +17,20 @@ import { createLoggingFetch } from './createLoggingFetch';
 import type { HostDependencies } from './hostDependencies';
 
 const LIVE_WEATHER_BASE_URL = 'https://api.open-meteo.com';
+const EMPTY_CACHE_FILE: TextFileStore = { readText: async () => null, writeText: async () => {} };
 
 interface DevEnvironment {
   controls: ControlStore;
   host: HostDependencies;
   previewOrigin: string;
   weatherServerOrigin: string;
+  /** Uses the real service and no cache file, so that sample and live weather never mix. */
+  isLive: boolean;
 }
 
 export function createDevDependencies(environment: DevEnvironment): AppDependencies {
-  const { controls, host, previewOrigin, weatherServerOrigin } = environment;
+  const { controls, host, previewOrigin, weatherServerOrigin, isLive } = environment;
+  const cacheFile = isLive ? EMPTY_CACHE_FILE : host.cacheFile;
 
   function observeControl<Value>(select: (state: Controls) => Value): ObservableValue<Value> {
     return {
@@ -63,15 +67,15 @@ export function createDevDependencies(environment: DevEnvironment): AppDependenc
     // PreviewShell provides the frame and the insets.
     SafeAreaProvider: Fragment,
     getWeatherBaseUrl: () => {
+      if (isLive) return LIVE_WEATHER_BASE_URL;
       const { weatherServerMode, clockOffsetMs } = controls.getState();
-      return weatherServerMode === 'live'
-        ? LIVE_WEATHER_BASE_URL
-        : createWeatherBaseUrl(weatherServerOrigin, weatherServerMode, clockOffsetMs);
+      const mode = weatherServerMode === 'live' ? 'offline' : weatherServerMode;
+      return createWeatherBaseUrl(weatherServerOrigin, mode, clockOffsetMs);
     },
     fetch: createLoggingFetch(controls),
     cacheFile: {
-      readText: () => accessStorage('read', host.cacheFile.readText),
-      writeText: (text) => accessStorage('write', () => host.cacheFile.writeText(text)),
+      readText: () => accessStorage('read', cacheFile.readText),
+      writeText: (text) => accessStorage('write', () => cacheFile.writeText(text)),
     },
     storage: {
       getItem: (key) => accessStorage('read', () => AsyncStorage.getItem(key)),

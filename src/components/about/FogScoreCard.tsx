@@ -63,7 +63,6 @@ export function FogScoreCard() {
         It is a score for comparing places and hours, not the chance of fog. Four forecast values
         each make up a share of it.
       </Paragraph>
-      <LevelKey />
       <Definition marker={<Weight input="spread" />} term="Dew-point spread">
         How far the air must cool to turn to mist. Counts in full at 0&nbsp;°C, and not at all from{' '}
         {DRY_SPREAD_C}&nbsp;°C.
@@ -78,6 +77,7 @@ export function FogScoreCard() {
         Counts in full under {fogVisibility}, and half under {mistVisibility}. Where it isn’t
         forecast, the other three take its share.
       </Definition>
+      <LevelKey />
     </InfoCard>
   );
 }
