@@ -31,6 +31,8 @@ interface Conditions {
   storm: number;
 }
 
+/** Any distinct positive values work. These give the screenshots both layers in view. */
+const SEEDS = { moisture: 269, cirrus: 330, storm: 1 };
 const FULL_TURN = 2 * Math.PI;
 const FIELD_CONTRAST = 1.7;
 const LAPSE_RATE_C_PER_M = 0.0065;
@@ -89,8 +91,8 @@ function deriveWeather(site: Site, epochHour: number, conditions: Conditions): H
   const { moisture, cirrus, storm } = conditions;
   const cooling = getNightCooling(site, epochHour);
   // High cloud slows the cooling that forms fog.
-  const fog =
-    computeSmoothStep(moisture + (0.55 - 0.3 * cirrus) * cooling, 0.55, 1.6) * (1 - storm);
+  const dampness = moisture + (0.55 - 0.3 * cirrus) * cooling;
+  const fog = 0.9 * computeSmoothStep(dampness, 0.58, 1.52) * (1 - storm);
   const saturation = Math.max(fog, 0.6 * storm);
   const spreadC = interpolateLinear(8, 5, cooling) * (1 - saturation) ** 1.4;
   const temperatureC = getMeanTemperatureC(site, epochHour) + 3 - 6 * cooling;
@@ -110,17 +112,17 @@ function deriveWeather(site: Site, epochHour: number, conditions: Conditions): H
 
 /** Returns the invented weather of `site` as a function of Unix time. */
 export function createWeatherModel(site: Site, isClear: boolean) {
-  const getMoisture = createField(site, 1, 79);
-  const getCirrus = createField(site, 2, 41);
-  const getStorm = createField(site, 3, 173);
+  const getMoisture = createField(site, SEEDS.moisture, 79);
+  const getCirrus = createField(site, SEEDS.cirrus, 41);
+  const getStorm = createField(site, SEEDS.storm, 173);
   return (timeSec: number): HourlyWeather => {
     const epochHour = timeSec / secondsInHour;
     const conditions = isClear
       ? { moisture: 0, cirrus: 0, storm: 0 }
       : {
           moisture: getMoisture(epochHour),
-          cirrus: 0.95 * computeSmoothStep(getCirrus(epochHour), 0.3, 1.05),
-          storm: computeSmoothStep(getStorm(epochHour), 0.9, 1),
+          cirrus: 0.95 * computeSmoothStep(getCirrus(epochHour), 0.4, 1),
+          storm: computeSmoothStep(getStorm(epochHour), 0.95, 1),
         };
     return deriveWeather(site, epochHour, conditions);
   };
