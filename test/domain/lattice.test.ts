@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { wrapLongitude } from '@/domain/geo/coordinates';
 import { createGridView, listGridNodes } from '@/domain/grid/lattice';

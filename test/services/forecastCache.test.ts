@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getCoordinatesKey } from '@/domain/geo/coordinates';
 import { parseCache, serializeCache } from '@/services/forecast/cacheFormat';
