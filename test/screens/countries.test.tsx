@@ -80,7 +80,7 @@ test('the header shows the zone of each of the 48 destinations', async () => {
   await renderApp();
   for (const { code, lat, lon, zoom } of DESTINATIONS) {
     // Keeps the requests under the quota of a minute.
-    jest.setSystemTime(Date.now() + 10_000);
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
     await moveMap({ lat, lon }, zoom);
     await waitForForecasts();
 
