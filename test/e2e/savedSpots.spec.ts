@@ -17,7 +17,6 @@ import {
 
 const EMPTY_MESSAGE = 'No saved spots yet — tap the map to drop a pin.';
 const SHORT_SWIPE = -100;
-const FULL_SWIPE = -190;
 
 async function openWithSpots(app: PreviewApp, spots: readonly unknown[]) {
   await app.seedStorage({ [SAVED_SPOTS_KEY]: formatSpotDocument(spots) });
@@ -51,6 +50,10 @@ test('save, long-press to rename and swipe to delete each survive a relaunch', a
   await expect(getRow(page, 'Ridge east')).toBeVisible();
   await relaunchIntoList();
 
+  await page
+    .getByTestId('saved-spot-list')
+    .getByText(/^Updated/)
+    .waitFor();
   await app.swipe(getRow(page, 'Ridge east'), SHORT_SWIPE);
   await clickButton(page, 'Delete');
   await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
@@ -62,7 +65,9 @@ test('a full swipe deletes at once, and Undo restores the spot', async ({ app, p
   const spots = createSpots(2);
   await openWithSpots(app, spots);
   await clickButton(page, 'Saved spots');
-  await app.swipe(getRow(page, 'Spot 1'), FULL_SWIPE);
+  await getBestSpotCard(page).waitFor();
+  const { x, y, width, height } = await getRow(page, 'Spot 1').boundingBox();
+  await app.drag({ x: x + width - 20, y: y + height / 2 }, { x: x + 20, y: y + height / 2 });
   await expect(getRows(page)).toHaveCount(1);
   await clickButton(page, 'Undo');
   await expect(getRows(page)).toHaveCount(2);
@@ -72,6 +77,7 @@ test('a full swipe deletes at once, and Undo restores the spot', async ({ app, p
 test('a row that was swiped and closed again still opens its spot', async ({ app, page }) => {
   await openWithSpots(app, createSpots(1));
   await clickButton(page, 'Saved spots');
+  await getBestSpotCard(page).waitFor();
   await app.swipe(getRow(page, 'Spot 1'), SHORT_SWIPE);
   await expect(page.getByRole('button', { name: 'Delete', exact: true })).toBeVisible();
   await page.mouse.click(100, (await getRow(page, 'Spot 1').boundingBox()).y + 40);

@@ -90,8 +90,8 @@ export function BestSpotCard({ bestSpot, onPress }: BestSpotCardProps) {
         </AppText>
         <Icon name="chevron-right" color="secondary" />
       </View>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 gap-0.5">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <View className="shrink grow basis-36 gap-0.5">
           <AppText variant="heading">{outlook.spot.name}</AppText>
           <View className="flex-row items-center gap-1.5">
             <Icon name={eventAppearance.icon} size={16} color={eventAppearance.color} />

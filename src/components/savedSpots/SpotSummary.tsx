@@ -54,23 +54,31 @@ export function SpotSummary({ outlook, text, isLoading }: SpotSummaryProps) {
       <AppText variant="subheading" className="pr-8">
         {spot.name}
       </AppText>
-      <View className="flex-row items-center gap-1.5">
-        <Icon name={icon} size={16} color={color} />
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
-          <AppText variant="label">{text.next}</AppText>
-          <AppText variant="caption" color="secondary">
-            {text.zoneName}
-          </AppText>
+      {/* With large text, the badges wrap below the time. */}
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <View className="shrink grow basis-[104px] flex-row items-center gap-1.5">
+          <Icon name={icon} size={16} color={color} />
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
+            <AppText variant="label">{text.next}</AppText>
+            <AppText variant="caption" color="secondary">
+              {text.zoneName}
+            </AppText>
+          </View>
         </View>
-        {next.kind === 'sunrise' &&
-          (['fog', 'high'] as const).map((metric) => (
+        {next.kind === 'sunrise' && (
+          <View className="flex-row gap-1.5">
             <MetricBadge
-              key={metric}
-              metric={metric}
-              value={next.ratings[metric]?.value ?? null}
+              metric="fog"
+              value={next.ratings.fog?.value ?? null}
               isLoading={isLoading}
             />
-          ))}
+            <MetricBadge
+              metric="high"
+              value={next.ratings.high?.value ?? null}
+              isLoading={isLoading}
+            />
+          </View>
+        )}
       </View>
       {(nextCaveats.cautions.length > 0 || nextCaveats.isLowConfidence) && (
         <View className="flex-row flex-wrap gap-x-3">

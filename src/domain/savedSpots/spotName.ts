@@ -5,8 +5,8 @@ export const MAX_NAME_LENGTH = 40;
 
 export type NameProblem = 'empty' | 'tooLong';
 
-/** White space, and the control characters and noncharacters that XML cannot hold. */
-const SEPARATOR_PATTERN = /[\s\u0000-\u001F\u007F-\u009F\uFFFE\uFFFF]+/g;
+/** Spaces, line breaks, and the control characters and noncharacters that XML cannot hold. */
+const SEPARATOR_PATTERN = /[ \u0000-\u001F\u007F-\u009F\u2028\u2029\uFFFE\uFFFF]+/g;
 const INVISIBLE_NAME_PATTERN = /^[\s\u200B-\u200F\u2060]*$/;
 
 /** Returns `text` trimmed, with single spaces. A name with no visible character becomes empty. */

@@ -94,7 +94,10 @@ export function createSavedSpotRepository({
 
     restoreSpot: ({ record, index }) =>
       runTransaction((records) => {
-        if (records.some(({ spot }) => spot?.id === record.spot?.id)) return { result: undefined };
+        // Compares whole records: a different record with the same id must not block the undo.
+        const text = JSON.stringify(record.value);
+        if (records.some(({ value }) => JSON.stringify(value) === text))
+          return { result: undefined };
         assertFreeSlot(records);
         return {
           records: [...records.slice(0, index), record, ...records.slice(index)],

@@ -15,6 +15,10 @@ test('line breaks and control characters in a pasted name become one space', () 
   expect(normalizeName('Ridge\r\n\u0000  east')).toBe('Ridge east');
 });
 
+test('an ideographic space inside a name is kept', () => {
+  expect(normalizeName('河口湖\u3000北岸')).toBe('河口湖\u3000北岸');
+});
+
 test.each(['', '   ', '\u200B', ' \u200E '])('%j is an empty name', (text) => {
   expect(findNameProblem(normalizeName(text))).toBe('empty');
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform } from 'react-native';
 
-import type { FakePhone } from '../../support/createFakePhone';
+import { type FakePhone, SCREEN_FRAME } from '../../support/createFakePhone';
 import {
   LAKE_DISTRICT,
   pressBackButton,
@@ -81,6 +82,19 @@ test('the back button closes an unedited dialog and leaves the sheet open', asyn
   await pressBackButton(phone);
   expect(screen.queryByLabelText('Name')).toBeNull();
   expect(screen.getByTestId('spot-sheet')).toBeOnTheScreen();
+});
+
+test('the dialog stays above the keyboard', async () => {
+  await openSaveDialog();
+  const keyboardHeight = 336;
+  const endCoordinates = { screenY: SCREEN_FRAME.height - keyboardHeight, height: keyboardHeight };
+  const [container] = screen.UNSAFE_getByType(KeyboardAvoidingView).findAllByType('View');
+  await act(async () => {
+    fireEvent(container, 'layout', { nativeEvent: { layout: SCREEN_FRAME }, persist: () => {} });
+    const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+    DeviceEventEmitter.emit(eventName, { endCoordinates });
+  });
+  expect(container).toHaveStyle({ paddingBottom: keyboardHeight });
 });
 
 test('at 200 spots the dialog says so and asks for no name', async () => {

@@ -34,6 +34,13 @@ test('a write keeps invalid records', async () => {
   expect(readStoredRecords().slice(1)).toEqual(INVALID_RECORDS);
 });
 
+test('undo restores a spot whose id another record repeats', async () => {
+  const records = [RIDGE, { ...RIDGE, lat: 1 }];
+  const { repository, readStoredRecords } = await openRepository(formatSpotDocument(records));
+  await repository.restoreSpot(await repository.deleteSpot(RIDGE.id));
+  expect(readStoredRecords()).toEqual(records);
+});
+
 test('a write keeps unknown fields of the document and of a renamed record', async () => {
   const { repository, storage } = await openRepository(
     JSON.stringify({ version: 1, tags: ['fog'], spots: [{ ...RIDGE, note: 'steep' }] }),
