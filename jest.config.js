@@ -56,5 +56,11 @@ module.exports = {
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
+    {
+      // It takes minutes, so it runs under one preset only.
+      ...createPlatformProject('android'),
+      displayName: 'soak',
+      testMatch: ['<rootDir>/test/soak/**/*.test.tsx'],
+    },
   ],
 };
