@@ -9,6 +9,6 @@ const { values } = parseArgs({
 const exportFlags = values['no-minify'] ? ['--no-minify'] : [];
 
 buildMapTiles();
-runExpo(['export', '--platform', 'web', '--output-dir', values['output-dir'], ...exportFlags]).then(
+runExpo(['export', '--platform', 'web', ...exportFlags, '--output-dir', values['output-dir']]).then(
   process.exit,
 );
