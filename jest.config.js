@@ -12,6 +12,7 @@ const TRANSPILED_PACKAGES = [
   'standard-navigation',
   'uuid',
   '@nodable',
+  '@exodus',
   'd3-',
   'internmap',
 ];

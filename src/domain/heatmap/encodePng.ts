@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { buf as computeCrc32 } from 'crc-32';
 import { zlibSync } from 'fflate';
 
@@ -62,5 +62,5 @@ export function encodePngDataUri(image: RgbaImage): string {
     createChunk('IDAT', zlibSync(createScanlines(image), { level: 0 })),
     createChunk('IEND', new Uint8Array(0)),
   ]);
-  return `data:image/png;base64,${fromByteArray(png)}`;
+  return `data:image/png;base64,${toBase64(png)}`;
 }

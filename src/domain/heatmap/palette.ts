@@ -46,7 +46,7 @@ export function getBandColor(metric: Metric, band: number): LayerColor {
   const value = BAND_MINIMUMS[band - 1];
   if (value === undefined) return { rgb: parseHexColor(lowColor), coverage: 0 };
   if (value >= RAMP_MIDDLE_VALUE) {
-    const fraction = (value - RAMP_MIDDLE_VALUE) / (Math.max(...BAND_MINIMUMS) - RAMP_MIDDLE_VALUE);
+    const fraction = (value - RAMP_MIDDLE_VALUE) / (100 - RAMP_MIDDLE_VALUE);
     return {
       rgb: mixRgb(parseHexColor(middleColor), parseHexColor(highColor), fraction),
       coverage: 1,
