@@ -12,7 +12,7 @@ export const COLUMN_METRICS = listLayerMetrics('both');
 /** Hidden from screen readers, since each badge names its metric. */
 export function BadgeColumnNames() {
   return (
-    <View aria-hidden className="flex-row gap-1">
+    <View aria-hidden className="ml-auto flex-row gap-1">
       {COLUMN_METRICS.map((metric) => (
         <AppText
           key={metric}

@@ -1,12 +1,11 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ForecastPoint } from '@/domain/forecast/forecastPoint';
 import type { SpotReport } from '@/domain/spot/spotReport';
 import type { ForecastQuery } from '@/hooks/forecast/forecastQuery';
-import { useElementSize } from '@/hooks/useElementSize';
 import { useSelectTime } from '@/hooks/useSelectedTime';
 
 import { ForecastProblemBanner } from '../forecast/ForecastProblemBanner';
@@ -32,11 +31,8 @@ export function SpotContent(props: SpotContentProps) {
   const { report, forecast, isPeeking, onSummaryHeightChange, onSave, onLower, onClose } = props;
   const { bottom: bottomInset } = useSafeAreaInsets();
 
-  const [headerSize, handleHeaderLayout] = useElementSize();
-  const [overviewSize, handleOverviewLayout] = useElementSize();
-  useEffect(() => {
-    if (overviewSize.height > 0) onSummaryHeightChange(headerSize.height + overviewSize.height);
-  }, [headerSize.height, overviewSize.height, onSummaryHeightChange]);
+  const handleSummaryLayout = ({ nativeEvent }: LayoutChangeEvent) =>
+    onSummaryHeightChange(nativeEvent.layout.height);
 
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   useEffect(() => {
@@ -54,31 +50,27 @@ export function SpotContent(props: SpotContentProps) {
     <ForecastProblemBanner
       problem={forecast.problem}
       hasData={hasData}
-      zone={report.timeFormat.zone}
       onRetry={() => void forecast.refresh()}
     />
   );
 
   return (
-    <>
-      <View onLayout={handleHeaderLayout}>
-        <SpotHeader report={report} onClose={onClose} />
-      </View>
-      <BottomSheetScrollView ref={scrollViewRef} showsVerticalScrollIndicator={false}>
-        <View className="gap-2.5 px-4" style={{ paddingBottom: bottomInset }}>
-          <View className="gap-2.5" onLayout={handleOverviewLayout}>
-            <SpotActions report={report} onSave={onSave} onSelectTime={showTimeOnMap} />
-            {banner && !hasData ? (
-              banner
-            ) : (
-              <SelectedHourCard report={report} isLoading={forecast.isLoading} />
-            )}
-          </View>
-          {hasData && banner}
-          <DayList report={report} isLoading={forecast.isLoading} onSelectTime={showTimeOnMap} />
-          <SpotFooter report={report} />
+    // The header scrolls too: with large text on a short screen, it would leave no room if fixed.
+    <BottomSheetScrollView ref={scrollViewRef} showsVerticalScrollIndicator={false}>
+      <View className="gap-2.5 px-4" style={{ paddingBottom: bottomInset }}>
+        <View className="gap-2.5" onLayout={handleSummaryLayout}>
+          <SpotHeader report={report} onClose={onClose} />
+          <SpotActions report={report} onSave={onSave} onSelectTime={showTimeOnMap} />
+          {banner && !hasData ? (
+            banner
+          ) : (
+            <SelectedHourCard report={report} isLoading={forecast.isLoading} />
+          )}
         </View>
-      </BottomSheetScrollView>
-    </>
+        {hasData && banner}
+        <DayList report={report} isLoading={forecast.isLoading} onSelectTime={showTimeOnMap} />
+        <SpotFooter report={report} />
+      </View>
+    </BottomSheetScrollView>
   );
 }

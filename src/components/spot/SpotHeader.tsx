@@ -30,10 +30,11 @@ export function SpotHeader({ report, onClose }: SpotHeaderProps) {
       : `${localTime} · Elevation ${formatElevation(elevationM, usesMiles)}`,
   ];
   return (
-    <View className="flex-row items-start gap-2 px-4 pb-2.5">
+    <View className="flex-row items-start gap-2">
       <View className="flex-1">
         <AppText role="heading" variant="heading">
-          {title}
+          {/* A line break never separates a number from its hemisphere. */}
+          {title.replaceAll('° ', '°\u00A0')}
         </AppText>
         {subtitles.map((subtitle) => (
           <AppText key={subtitle} variant="caption" color="secondary">

@@ -30,6 +30,9 @@ for (const [name, parameters] of Object.entries(EXPANDED_SCENARIOS)) {
     await waitForSheetForecast(page);
     await expandSheet(page);
     await app.takeScreenshot(`spot-${name}`);
+    await getSheet(page).getByText('Sunrise and sunset').hover();
+    await page.mouse.wheel(0, 240);
+    await app.takeScreenshot(`spot-${name}-days`);
   });
 }
 
