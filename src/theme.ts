@@ -13,6 +13,7 @@ export const colors = {
   cardOpaque: '#0F0F10',
   cardBorder: 'rgba(255, 255, 255, 0.12)',
   raised: '#171A22',
+  toast: '#262C3B',
   skeleton: 'rgba(255, 255, 255, 0.12)',
 
   primary: '#FFFFFF',

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { unprojectFromScreen } from '@/domain/geo/viewport';
 import { SETTINGS_KEY } from '@/services/settings';

@@ -1,9 +1,6 @@
-import { useLocalePreferences } from '@/contexts/LocalePreferencesContext';
 import type { ForecastProblem } from '@/domain/forecast/forecastProblem';
-import { formatDuration, formatTimeRelativeToToday } from '@/domain/time/formatTime';
-import type { PlaceZone } from '@/domain/time/placeZone';
+import { formatDuration } from '@/domain/time/formatTime';
 import { useCountdownSeconds } from '@/hooks/useCountdown';
-import { useNowMs } from '@/hooks/useNow';
 
 import { Banner } from '../ui/Banner';
 
@@ -13,23 +10,18 @@ const RETRY_BANNERS = {
   service: { icon: 'cloud-alert', message: 'Couldn’t load the forecast' },
 } as const;
 
-/** Longer back-offs show the time of day instead of seconds. */
+/** Longer back-offs count down in minutes. */
 const MAX_COUNTDOWN_SECONDS = 120;
 
-function BackoffBanner({ resumeAtMs, zone }: { resumeAtMs: number; zone: PlaceZone }) {
-  const nowMs = useNowMs();
-  const { uses24HourClock } = useLocalePreferences();
+function BackoffBanner({ resumeAtMs }: { resumeAtMs: number }) {
   const seconds = useCountdownSeconds(resumeAtMs);
-  const resumeTime = formatTimeRelativeToToday(resumeAtMs, nowMs, zone, uses24HourClock);
+  const remaining =
+    seconds <= MAX_COUNTDOWN_SECONDS ? `${seconds} s` : formatDuration(seconds * 1000);
   return (
     <Banner
       icon="timer-pause-outline"
       message="Forecast limit reached"
-      detail={
-        seconds <= MAX_COUNTDOWN_SECONDS
-          ? `Forecasts resume in ${seconds} s`
-          : `Forecasts resume in ${formatDuration(seconds * 1000)} (${resumeTime})`
-      }
+      detail={`Forecasts resume in ${remaining}`}
     />
   );
 }
@@ -38,12 +30,11 @@ interface ForecastProblemBannerProps {
   problem: ForecastProblem;
   /** Whether an earlier forecast is on screen. */
   hasData: boolean;
-  zone: PlaceZone;
   onRetry: () => void;
 }
 
 export function ForecastProblemBanner(props: ForecastProblemBannerProps) {
-  const { problem, hasData, zone, onRetry } = props;
+  const { problem, hasData, onRetry } = props;
   switch (problem.kind) {
     case 'offline':
       return (
@@ -55,13 +46,13 @@ export function ForecastProblemBanner(props: ForecastProblemBannerProps) {
         />
       );
     case 'backoff':
-      return <BackoffBanner resumeAtMs={problem.resumeAtMs} zone={zone} />;
+      return <BackoffBanner resumeAtMs={problem.resumeAtMs} />;
     case 'clock':
       return (
         <Banner
           icon="clock-alert-outline"
           message={`Your phone’s clock is about ${Math.abs(problem.errorHours)} hours out`}
-          detail="Set the date and time automatically in Settings."
+          detail="Correct it in Settings."
         />
       );
     default:

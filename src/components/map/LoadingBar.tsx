@@ -7,6 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/theme';
 
@@ -14,7 +15,8 @@ const SWEEP_DURATION_MS = 1100;
 const SEGMENT_FRACTION = 0.4;
 
 /** A thin indeterminate progress bar. With Reduce Motion it is a still line. */
-export function LoadingBar({ top, width }: { top: number; width: number }) {
+export function LoadingBar({ width }: { width: number }) {
+  const { top } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   const segmentWidth = width * SEGMENT_FRACTION;

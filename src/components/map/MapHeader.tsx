@@ -32,18 +32,25 @@ interface MapHeaderProps {
   zone: PlaceZone;
   isCompact: boolean;
   fetchedAtMs: number | null;
+  onLayout: (event: LayoutChangeEvent) => void;
   /** Measures the card alone, so that a chip that comes and goes does not move the map. */
   onCardLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function MapHeader({ center, zone, isCompact, fetchedAtMs, onCardLayout }: MapHeaderProps) {
+export function MapHeader(props: MapHeaderProps) {
+  const { center, zone, isCompact, fetchedAtMs, onLayout, onCardLayout } = props;
   const { uses24HourClock } = useLocalePreferences();
   const nowMs = useNowMs();
   const timeMs = useSelectedTimeMs();
   const { digits, period } = getClockTimeParts(timeMs, zone, uses24HourClock);
   const phase = PHASE_APPEARANCE[getLightPhase(center, timeMs)];
   return (
-    <View testID="map-header" pointerEvents="none" className="flex-1 items-start gap-1.5">
+    <View
+      testID="map-header"
+      onLayout={onLayout}
+      pointerEvents="none"
+      className="flex-1 items-start gap-1.5"
+    >
       <View
         accessible
         onLayout={onCardLayout}

@@ -1,7 +1,5 @@
 import { useLocalePreferences } from '@/contexts/LocalePreferencesContext';
-import { useUiState } from '@/contexts/uiStore';
 import { findNextMarkedOutlook } from '@/domain/bestPlaces/listEventOutlooks';
-import type { Layer } from '@/domain/forecast/forecastPoint';
 import { MEDIUM_LEVEL_MIN } from '@/domain/forecast/rating';
 import type { ForecastGrid } from '@/domain/grid/forecastGrid';
 import { formatWeekdayAndTime } from '@/domain/time/formatTime';
@@ -15,20 +13,13 @@ import { SUN_EVENT_APPEARANCE } from '../forecast/appearance';
 import { ForecastProblemBanner } from '../forecast/ForecastProblemBanner';
 import { Banner } from '../ui/Banner';
 
-const LAYER_SUBJECTS: Record<Layer, string> = {
-  fog: 'No fog',
-  high: 'No high cloud',
-  both: 'Nothing',
-};
-
 function NothingInViewBanner({ best, zone }: { best: BestInView; zone: PlaceZone }) {
   const { uses24HourClock } = useLocalePreferences();
-  const layer = useUiState((state) => state.layer);
   const selectTime = useSelectTime();
   const next = findNextMarkedOutlook(best.outlooks, useSettledTimeMs());
-  const message = `${LAYER_SUBJECTS[layer]} on land here reaches ${MEDIUM_LEVEL_MIN}%`;
+  const message = `No spot here reaches ${MEDIUM_LEVEL_MIN}%`;
   if (!next) {
-    const detail = best.outlooks.length > 0 ? 'Nor at any coming sunrise or sunset' : undefined;
+    const detail = best.outlooks.length > 0 ? 'Nor at any sunrise or sunset' : undefined;
     return <Banner tone="info" icon="weather-night" message={message} detail={detail} />;
   }
   const time = formatWeekdayAndTime(next.event.timeMs, zone, uses24HourClock);
@@ -58,21 +49,14 @@ interface MapNoticeProps {
 export function MapNotice({ kind, forecast, best, zone }: MapNoticeProps) {
   const { data, problem, refresh } = forecast;
   if (kind === 'problem' && problem) {
-    return (
-      <ForecastProblemBanner
-        problem={problem}
-        hasData={data !== null}
-        zone={zone}
-        onRetry={refresh}
-      />
-    );
+    return <ForecastProblemBanner problem={problem} hasData={data !== null} onRetry={refresh} />;
   }
   if (kind === 'hourNotCovered') {
     return (
       <Banner
         icon="calendar-remove-outline"
         message="The last forecast doesn’t cover this hour"
-        detail={problem?.kind === 'offline' ? 'It updates when you’re back online.' : undefined}
+        detail={problem?.kind === 'offline' ? 'Go online to update it.' : undefined}
       />
     );
   }

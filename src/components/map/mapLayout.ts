@@ -12,7 +12,6 @@ const GAP = 8;
 const CREDIT_ROW_HEIGHT = 32;
 const BUTTON_SIZE = 48;
 const BUTTON_COLUMN_HEIGHT = 3 * BUTTON_SIZE + 2 * GAP;
-const CHIP_ROW_HEIGHT = 32;
 /** The header gives way to a sheet that would leave less map than this below it. */
 const MIN_CLEAR_HEIGHT = 128;
 const MIN_REGULAR_HEIGHT = 720;
@@ -65,23 +64,19 @@ export function computeMapLayout(measurements: MapMeasurements): MapLayout {
   };
 }
 
-/** The header, the buttons, the notice and the panel, which a marker must stay clear of. */
+/** The header with its chips, the buttons, the notice and the panel, which markers stay clear of. */
 export function computeMarkerObstacles(
   { width, height }: Size,
   { top, padding }: MapLayout,
-  hasNotice: boolean,
+  headerWithChipsHeight: number,
+  noticeHeight: number,
 ): ScreenRectangle[] {
   const creditTop = height - padding.bottom - CREDIT_ROW_HEIGHT;
   const buttonsLeft = width - SCREEN_MARGIN - BUTTON_SIZE;
   return [
-    { left: 0, right: width, top: 0, bottom: padding.top + CHIP_ROW_HEIGHT },
+    { left: 0, right: width, top: 0, bottom: top + headerWithChipsHeight },
     { left: buttonsLeft, right: width, top, bottom: top + BUTTON_COLUMN_HEIGHT },
-    {
-      left: hasNotice ? 0 : buttonsLeft,
-      right: width,
-      top: creditTop - BUTTON_SIZE,
-      bottom: height,
-    },
-    { left: 0, right: width, top: creditTop, bottom: height },
+    { left: buttonsLeft, right: width, top: creditTop - BUTTON_SIZE, bottom: height },
+    { left: 0, right: width, top: creditTop - noticeHeight, bottom: height },
   ];
 }

@@ -25,7 +25,7 @@ export function SpotListHeader({ ranking, onOpenBestSpot }: SpotListHeaderProps)
   const { data, isLoading, problem, refresh } = ranking;
   const { outlooks, bestSpot } = data;
   const points = outlooks.flatMap(({ point }) => point ?? []);
-  // The banner and the age use the first row's zone, since the phone's own zone is never shown.
+  // The age uses the first row's zone, since the phone's own zone is never shown.
   const zone = outlooks[0] && resolveSpotZone(outlooks[0]);
   return (
     <View>
@@ -33,13 +33,8 @@ export function SpotListHeader({ ranking, onOpenBestSpot }: SpotListHeaderProps)
       <View className="gap-3">
         <SortPills />
         <InvalidRecordBanner />
-        {problem && zone && (
-          <ForecastProblemBanner
-            problem={problem}
-            hasData={points.length > 0}
-            zone={zone}
-            onRetry={refresh}
-          />
+        {problem && (
+          <ForecastProblemBanner problem={problem} hasData={points.length > 0} onRetry={refresh} />
         )}
         {bestSpot && <BestSpotCard bestSpot={bestSpot} onPress={() => onOpenBestSpot(bestSpot)} />}
         {bestSpot && points.length < outlooks.length && (

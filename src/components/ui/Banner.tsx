@@ -11,15 +11,24 @@ export interface BannerProps {
   /** A second line that may change often, such as a countdown. It is not announced. */
   detail?: string;
   tone?: 'warning' | 'info';
+  /** `raised` stands out from the panels that a toast covers. */
+  surface?: 'panel' | 'raised';
   action?: { label: string; accessibilityLabel?: string; onPress: () => void };
 }
 
-export function Banner({ icon, message, detail, tone = 'warning', action }: BannerProps) {
+export function Banner({
+  icon,
+  message,
+  detail,
+  tone = 'warning',
+  surface = 'panel',
+  action,
+}: BannerProps) {
   useAnnouncement(message);
   const isWarning = tone === 'warning';
   return (
     <View
-      className={`min-h-12 flex-row items-center gap-2.5 rounded-card border bg-panel pl-3.5 ${action ? 'pr-1' : 'pr-3.5'} ${isWarning ? 'border-warningBorder' : 'border-panelBorder'}`}
+      className={`min-h-12 flex-row items-center gap-2.5 rounded-card border pl-3.5 ${surface === 'raised' ? 'bg-toast' : 'bg-panel'} ${action ? 'pr-1' : 'pr-3.5'} ${isWarning ? 'border-warningBorder' : 'border-panelBorder'}`}
     >
       <Icon name={icon} color={isWarning ? 'warning' : 'secondary'} />
       <View className="flex-1 py-1.5">
@@ -35,9 +44,9 @@ export function Banner({ icon, message, detail, tone = 'warning', action }: Bann
           role="button"
           aria-label={action.accessibilityLabel ?? action.label}
           onPress={action.onPress}
-          className="min-h-11 min-w-11 items-center justify-center rounded-2xl px-2.5 active:bg-day"
+          className="min-h-11 min-w-11 max-w-[40%] items-center justify-center rounded-2xl px-2.5 active:bg-day"
         >
-          <AppText variant="strong" color={isWarning ? 'warning' : 'fog'}>
+          <AppText variant="strong" color={isWarning ? 'warning' : 'fog'} className="text-center">
             {action.label}
           </AppText>
         </Pressable>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { type Toast, useToastStore } from '@/contexts/toastStore';
-import { MOTION_DURATION_MS } from '@/theme';
+import { colors, MOTION_DURATION_MS } from '@/theme';
 
 import { Banner } from './Banner';
 import type { IconName } from './Icon';
@@ -40,10 +40,16 @@ export function ToastHost() {
     <View className="absolute left-4 right-4" style={{ top: insets.top + 8 }}>
       <Animated.View key={message} entering={FadeInUp.duration(MOTION_DURATION_MS)}>
         {/* A tap dismisses the toast, which can cover a screen's back button. */}
-        <Pressable accessible={false} onPress={dismissToast} className="rounded-card bg-day">
+        <Pressable
+          accessible={false}
+          onPress={dismissToast}
+          className="rounded-card"
+          style={{ boxShadow: `0 8px 24px ${colors.background}` }}
+        >
           <Banner
             icon={TONE_ICONS[tone]}
             message={message}
+            surface="raised"
             tone={tone === 'error' ? 'warning' : 'info'}
             action={{ label: action?.label ?? 'OK', onPress: handleAction }}
           />

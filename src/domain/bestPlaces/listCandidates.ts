@@ -1,4 +1,5 @@
 import type { ForecastPoint } from '../forecast/forecastPoint';
+import { computeDistanceKm } from '../geo/coordinates';
 import { projectToScreen, type ScreenPoint, type Viewport } from '../geo/viewport';
 import type { ForecastGrid } from '../grid/forecastGrid';
 import { isOceanZone } from '../time/placeZone';
@@ -26,24 +27,31 @@ function isOnLand({ elevationM, timezone }: ForecastPoint): boolean {
   return elevationM !== 0 && !(timezone !== null && isOceanZone(timezone));
 }
 
-function isClear({ x, y }: ScreenPoint, viewport: Viewport, panels: readonly ScreenRectangle[]) {
+function isClear({ x, y }: ScreenPoint, viewport: Viewport, obstacles: readonly ScreenRectangle[]) {
   const left = x - CLEARANCE.x;
   const right = x + CLEARANCE.x;
   const top = y - CLEARANCE.y;
   const bottom = y + CLEARANCE.y;
   const { width, height } = viewport.size;
   if (left < 0 || right > width || top < 0 || bottom > height) return false;
-  return panels.every(
-    (panel) => right < panel.left || left > panel.right || bottom < panel.top || top > panel.bottom,
+  return obstacles.every(
+    (obstacle) =>
+      right < obstacle.left ||
+      left > obstacle.right ||
+      bottom < obstacle.top ||
+      top > obstacle.bottom,
   );
 }
 
+/** Nearest the centre first, which decides between equal values. */
 export function listCandidates(
   grid: ForecastGrid,
   viewport: Viewport,
-  panels: readonly ScreenRectangle[],
+  obstacles: readonly ScreenRectangle[],
 ): Candidate[] {
   const columnCount = grid.layout.longitudes.length;
+  const getCenterDistanceKm = ({ point }: Candidate) =>
+    computeDistanceKm(viewport.camera.center, point);
   return grid.points
     .map((point, index) => ({
       point,
@@ -51,5 +59,8 @@ export function listCandidates(
       column: index % columnCount,
       screenPoint: projectToScreen(point, viewport),
     }))
-    .filter(({ point, screenPoint }) => isOnLand(point) && isClear(screenPoint, viewport, panels));
+    .filter(
+      ({ point, screenPoint }) => isOnLand(point) && isClear(screenPoint, viewport, obstacles),
+    )
+    .sort((first, second) => getCenterDistanceKm(first) - getCenterDistanceKm(second));
 }

@@ -1,9 +1,12 @@
 const KILOMETERS_PER_MILE = 1.609344;
 
+const ROUNDING_STEPS = [1, 5, 10, 50];
+
 /** A rough distance: "2 km", "40 km" or "1,700 km". */
 export function formatSpacing(distanceKm: number, usesMiles: boolean): string {
   const distance = usesMiles ? distanceKm / KILOMETERS_PER_MILE : distanceKm;
-  const rounded = Number(Math.max(1, distance).toPrecision(distance < 10 ? 1 : 2));
+  const step = ROUNDING_STEPS.find((candidate) => distance < 20 * candidate) ?? 100;
+  const rounded = Math.max(1, Math.round(distance / step) * step);
   const digits = String(rounded).replace(/(\d)(\d{3})$/, '$1,$2');
   return `${digits} ${usesMiles ? 'mi' : 'km'}`;
 }

@@ -26,15 +26,15 @@ export interface BestInView {
 export function useBestInView(
   grid: ForecastGrid | null,
   viewport: Viewport,
-  panels: readonly ScreenRectangle[],
+  obstacles: readonly ScreenRectangle[],
 ): BestInView {
   const layer = useUiState((state) => state.layer);
   const timeMs = useSettledTimeMs();
   const nowMs = useNowMs();
   const { center } = viewport.camera;
   const candidates = useMemo(
-    () => (grid ? listCandidates(grid, viewport, panels) : []),
-    [grid, viewport, panels],
+    () => (grid ? listCandidates(grid, viewport, obstacles) : []),
+    [grid, viewport, obstacles],
   );
   const outlooks = useMemo(
     () => listEventOutlooks(center, candidates, layer, nowMs),
