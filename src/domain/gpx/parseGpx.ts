@@ -51,6 +51,8 @@ function parseXml(text: string): XmlDocument {
     removeNSPrefix: true,
     alwaysCreateTextNode: true,
     captureMetaData: true,
+    // Otherwise the parser builds a path string for every element and attribute.
+    jPath: false,
     // A name such as "007" stays text, and keeps the spaces around a CDATA section.
     parseTagValue: false,
     trimValues: false,
