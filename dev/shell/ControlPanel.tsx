@@ -64,7 +64,7 @@ export function ControlPanel({ controls, height }: { controls: ControlStore; hei
         <AppText variant="heading">Mistlight preview</AppText>
         <AppText variant="caption" color="secondary">
           The weather is sample data unless the server mode is “live”. Drag the map to pan and
-          scroll to zoom. Escape is Android’s back button.
+          scroll to zoom. Escape closes a sheet or dialog, like Android’s back button.
         </AppText>
       </View>
       <ChoiceGroup
