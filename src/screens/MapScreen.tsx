@@ -14,6 +14,7 @@ import { MapPanel } from '@/components/map/MapPanel';
 import { MapTopBar } from '@/components/map/MapTopBar';
 import { useMapLayout } from '@/components/map/useMapLayout';
 import { SpotSheet } from '@/components/spot/SpotSheet';
+import { MaxFontScaleContext } from '@/components/ui/AppText';
 import { useUiState } from '@/contexts/uiStore';
 import { getOldestFetchTimeMs } from '@/domain/forecast/freshness';
 import { getVisibleBounds } from '@/domain/geo/viewport';
@@ -60,38 +61,40 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
       <EdgeShade edge="bottom" height={padding.bottom} />
       <CenterMark viewport={viewport} ratings={best.ratings} />
       {forecast.isLoading && <LoadingBar width={size.width} />}
-      {layout.isHeaderVisible && (
-        <MapTopBar top={layout.top} onNavigate={(route) => navigation.navigate(route)}>
-          <MapHeader
-            center={camera.center}
-            zone={zone}
-            isCompact={layout.isCompact}
-            fetchedAtMs={grid && getOldestFetchTimeMs(grid.points)}
-            onLayout={handleHeaderLayout}
-            onCardLayout={handleHeaderCardLayout}
-          />
-        </MapTopBar>
-      )}
-      {sheetHeight === 0 && (
-        <MapBottomBar
-          bottom={layout.panelBottom}
-          notice={<MapNotice kind={noticeKind} forecast={forecast} best={best} zone={zone} />}
-          onNoticeLayout={handleNoticeLayout}
-          locateMe={locateMe}
-        >
-          <MapPanel
-            grid={grid}
-            isLoading={forecast.isLoading}
-            center={camera.center}
-            centerPoint={centerPoint}
-            zone={zone}
-            outlooks={best.outlooks}
-            width={size.width - 2 * PANEL_MARGIN}
-            isCompact={layout.isCompact}
-            onLayout={handlePanelLayout}
-          />
-        </MapBottomBar>
-      )}
+      <MaxFontScaleContext value={layout.maxFontScale}>
+        {layout.isHeaderVisible && (
+          <MapTopBar top={layout.top} onNavigate={(route) => navigation.navigate(route)}>
+            <MapHeader
+              center={camera.center}
+              zone={zone}
+              isCompact={layout.isCompact}
+              fetchedAtMs={grid && getOldestFetchTimeMs(grid.points)}
+              onLayout={handleHeaderLayout}
+              onCardLayout={handleHeaderCardLayout}
+            />
+          </MapTopBar>
+        )}
+        {sheetHeight === 0 && (
+          <MapBottomBar
+            bottom={layout.panelBottom}
+            notice={<MapNotice kind={noticeKind} forecast={forecast} best={best} zone={zone} />}
+            onNoticeLayout={handleNoticeLayout}
+            locateMe={locateMe}
+          >
+            <MapPanel
+              grid={grid}
+              isLoading={forecast.isLoading}
+              center={camera.center}
+              centerPoint={centerPoint}
+              zone={zone}
+              outlooks={best.outlooks}
+              width={size.width - 2 * PANEL_MARGIN}
+              isCompact={layout.isCompact}
+              onLayout={handlePanelLayout}
+            />
+          </MapBottomBar>
+        )}
+      </MaxFontScaleContext>
       <SpotSheet onHeightChange={setSheetHeight} />
     </View>
   );

@@ -16,7 +16,13 @@ export function DataCredit({ isOverMap = false }: { isOverMap?: boolean }) {
       className={`min-h-11 shrink items-center active:opacity-60 ${isOverMap ? 'justify-end' : 'justify-center'}`}
     >
       <View className={isOverMap ? 'rounded-control bg-panel px-2 py-0.5' : ''}>
-        <AppText variant="micro" color="secondary" className={isOverMap ? '' : 'underline'}>
+        {/* Over the map, larger text would cover Google's logo. */}
+        <AppText
+          variant="micro"
+          color="secondary"
+          allowFontScaling={!isOverMap}
+          className={isOverMap ? '' : 'underline'}
+        >
           Weather data by Open-Meteo.com
         </AppText>
       </View>

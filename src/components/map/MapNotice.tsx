@@ -70,7 +70,7 @@ export function MapNotice({ kind, forecast, best, zone }: MapNoticeProps) {
       <Banner
         tone="info"
         icon="magnify-plus-outline"
-        message="Zoom in, pick a country or find your location"
+        message="Zoom in, pick a country, or use your location to start"
       />
     );
   }

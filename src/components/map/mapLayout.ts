@@ -1,6 +1,6 @@
 import type { ScreenRectangle } from '@/domain/bestPlaces/listCandidates';
 import type { EdgeInsets, Size, Viewport } from '@/domain/geo/viewport';
-import { SCREEN_MARGIN } from '@/theme';
+import { MAX_FONT_SCALE, SCREEN_MARGIN } from '@/theme';
 
 export const PANEL_MARGIN = 8;
 /** Used until the first layout, so that the first request is already for the right view. */
@@ -15,6 +15,8 @@ const BUTTON_COLUMN_HEIGHT = 3 * BUTTON_SIZE + 2 * GAP;
 /** The header gives way to a sheet that would leave less map than this below it. */
 const MIN_CLEAR_HEIGHT = 128;
 const MIN_REGULAR_HEIGHT = 720;
+/** On a short screen, larger text would push the notice over the header. */
+const COMPACT_MAX_FONT_SCALE = 1.15;
 
 export interface MapMeasurements {
   size: Size;
@@ -30,6 +32,7 @@ export interface MapLayout {
   panelBottom: number;
   /** On a short screen the panel drops its chart and the header shrinks. */
   isCompact: boolean;
+  maxFontScale: number;
   isHeaderVisible: boolean;
   padding: EdgeInsets;
   /**
@@ -43,13 +46,15 @@ export function computeMapLayout(measurements: MapMeasurements): MapLayout {
   const { size, insets, headerHeight, panelHeight, sheetHeight } = measurements;
   const top = insets.top + GAP;
   const panelBottom = Math.max(insets.bottom, PANEL_MARGIN);
+  const isCompact = size.height < MIN_REGULAR_HEIGHT;
   const headerBottom = top + headerHeight;
   const isHeaderVisible =
     sheetHeight === 0 || size.height - sheetHeight - headerBottom >= MIN_CLEAR_HEIGHT;
   return {
     top,
     panelBottom,
-    isCompact: size.height < MIN_REGULAR_HEIGHT,
+    isCompact,
+    maxFontScale: isCompact ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE,
     isHeaderVisible,
     padding: {
       top: isHeaderVisible ? headerBottom : insets.top,

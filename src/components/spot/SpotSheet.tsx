@@ -50,30 +50,32 @@ function OpenSpotSheet({ pin, onHeightChange }: SpotSheetProps & { pin: Pin }) {
       pointerEvents="box-none"
       style={StyleSheet.absoluteFill}
     >
-      <BottomSheet
-        index={snapIndex}
-        snapPoints={snapPoints}
-        enableDynamicSizing={false}
-        enablePanDownToClose
-        accessible={false}
-        animationConfigs={ANIMATION_CONFIG}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onChange={(index) => (index < PEEK_INDEX ? closeSheet() : setSnapIndex(index))}
-      >
-        <View testID="spot-sheet" className="flex-1">
-          <SpotContent
-            key={getCoordinatesKey(pin)}
-            report={report}
-            forecast={forecast}
-            isPeeking={isPeeking}
-            onSummaryHeightChange={setSummaryHeight}
-            onSave={() => setIsNaming(true)}
-            onLower={() => setSnapIndex(PEEK_INDEX)}
-            onClose={closeSheet}
-          />
-        </View>
-      </BottomSheet>
+      <View aria-hidden={isNaming} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          index={snapIndex}
+          snapPoints={snapPoints}
+          enableDynamicSizing={false}
+          enablePanDownToClose
+          accessible={false}
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onChange={(index) => (index < PEEK_INDEX ? closeSheet() : setSnapIndex(index))}
+        >
+          <View testID="spot-sheet" className="flex-1">
+            <SpotContent
+              key={getCoordinatesKey(pin)}
+              report={report}
+              forecast={forecast}
+              isPeeking={isPeeking}
+              onSummaryHeightChange={setSummaryHeight}
+              onSave={() => setIsNaming(true)}
+              onLower={() => setSnapIndex(PEEK_INDEX)}
+              onClose={closeSheet}
+            />
+          </View>
+        </BottomSheet>
+      </View>
       {isNaming && (
         <SaveSpotDialog coordinates={pin} point={report.point} onClose={() => setIsNaming(false)} />
       )}
