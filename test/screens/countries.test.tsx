@@ -15,7 +15,7 @@ import {
   waitForForecasts,
 } from '../support/renderApp';
 
-const getSearchField = () => screen.getByLabelText('Country, region or coordinates');
+const getSearchField = () => screen.getByLabelText('Country, area or coordinates');
 const listDestinationRows = () => screen.queryAllByRole('button', { name: /^[^,]+, .+ · / });
 
 async function search(query: string) {

@@ -6,7 +6,7 @@ import { colors, fonts, MAX_FONT_SCALE } from '@/theme';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 
-const LABEL = 'Country, region or coordinates';
+const LABEL = 'Country, area or coordinates';
 const SHORT_LABEL = 'Place or coordinates';
 /** On a narrower screen, large text would cut `LABEL` off. */
 const MIN_WIDTH_FOR_LABEL = 390;
