@@ -1,5 +1,5 @@
 import { findBestPlaces, findBestRatings } from '@/domain/bestPlaces/findBestPlaces';
-import { listCandidates } from '@/domain/bestPlaces/listCandidates';
+import { hasRoomForMarker, listCandidates } from '@/domain/bestPlaces/listCandidates';
 
 import { createGrid, GRID_TIME_MS } from '../support/createGrid';
 import { FOGGY_WEATHER } from '../support/weatherSamples';
@@ -16,9 +16,10 @@ const createSparseGrid = (weatherByNode) =>
   createGrid((row, column) => weatherByNode[`${row},${column}`]);
 
 function listMarkedValues(grid, layer = 'high', panels = []) {
-  return findBestPlaces(listCandidates(grid, VIEWPORT, panels), layer, GRID_TIME_MS).map(
-    ({ rating }) => rating.value,
+  const candidates = listCandidates(grid, VIEWPORT).filter((candidate) =>
+    hasRoomForMarker(candidate, VIEWPORT.size.width, panels),
   );
+  return findBestPlaces(candidates, layer, GRID_TIME_MS).map(({ rating }) => rating.value);
 }
 
 const FOUR_PEAKS = {
@@ -53,6 +54,14 @@ it.each([{ elevationM: 0 }, { timezone: 'Etc/GMT+1' }])('skips a point at sea: %
   expect(listMarkedValues(grid)).toEqual([]);
 });
 
+it('prefers the centre among equal values', () => {
+  const candidates = listCandidates(
+    createGrid(() => ({ highCloud: 100 })),
+    VIEWPORT,
+  );
+  expect(findBestPlaces(candidates, 'high', GRID_TIME_MS)[0]).toMatchObject({ row: 3, column: 3 });
+});
+
 it('skips points under a panel', () => {
   const topHalf = { left: 0, right: 600, top: 0, bottom: 900 };
   expect(listMarkedValues(createSparseGrid(FOUR_PEAKS), 'high', [topHalf])).toEqual([98, 95]);
@@ -72,7 +81,7 @@ it('marks fog in "both" even when high cloud is higher in three places', () => {
 });
 
 it('reports the best value in view even when it is too low to mark', () => {
-  const candidates = listCandidates(createSparseGrid({ '3,3': { highCloud: 12 } }), VIEWPORT, []);
+  const candidates = listCandidates(createSparseGrid({ '3,3': { highCloud: 12 } }), VIEWPORT);
   expect(findBestRatings(candidates, 'high', GRID_TIME_MS)).toEqual([
     { metric: 'high', value: 12, caution: null },
   ]);

@@ -1,4 +1,5 @@
 import { useLocalePreferences } from '@/contexts/LocalePreferencesContext';
+import { isWorthMarking } from '@/domain/bestPlaces/findBestPlaces';
 import { findNextMarkedOutlook } from '@/domain/bestPlaces/listEventOutlooks';
 import { MEDIUM_LEVEL_MIN } from '@/domain/forecast/rating';
 import type { ForecastGrid } from '@/domain/grid/forecastGrid';
@@ -74,6 +75,6 @@ export function MapNotice({ kind, forecast, best, zone }: MapNoticeProps) {
       />
     );
   }
-  const isNothingInView = best.ratings.length > 0 && best.places.length === 0;
+  const isNothingInView = best.ratings.length > 0 && !best.ratings.some(isWorthMarking);
   return isNothingInView ? <NothingInViewBanner best={best} zone={zone} /> : null;
 }

@@ -27,28 +27,12 @@ function isOnLand({ elevationM, timezone }: ForecastPoint): boolean {
   return elevationM !== 0 && !(timezone !== null && isOceanZone(timezone));
 }
 
-function isClear({ x, y }: ScreenPoint, viewport: Viewport, obstacles: readonly ScreenRectangle[]) {
-  const left = x - CLEARANCE.x;
-  const right = x + CLEARANCE.x;
-  const top = y - CLEARANCE.y;
-  const bottom = y + CLEARANCE.y;
-  const { width, height } = viewport.size;
-  if (left < 0 || right > width || top < 0 || bottom > height) return false;
-  return obstacles.every(
-    (obstacle) =>
-      right < obstacle.left ||
-      left > obstacle.right ||
-      bottom < obstacle.top ||
-      top > obstacle.bottom,
-  );
+function isInsidePadding({ x, y }: ScreenPoint, { size, padding }: Viewport): boolean {
+  return x >= 0 && x <= size.width && y >= padding.top && y <= size.height - padding.bottom;
 }
 
-/** Nearest the centre first, which decides between equal values. */
-export function listCandidates(
-  grid: ForecastGrid,
-  viewport: Viewport,
-  obstacles: readonly ScreenRectangle[],
-): Candidate[] {
+/** The visible nodes on land. Nearest the centre first, which decides between equal values. */
+export function listCandidates(grid: ForecastGrid, viewport: Viewport): Candidate[] {
   const columnCount = grid.layout.longitudes.length;
   const getCenterDistanceKm = ({ point }: Candidate) =>
     computeDistanceKm(viewport.camera.center, point);
@@ -59,8 +43,22 @@ export function listCandidates(
       column: index % columnCount,
       screenPoint: projectToScreen(point, viewport),
     }))
-    .filter(
-      ({ point, screenPoint }) => isOnLand(point) && isClear(screenPoint, viewport, obstacles),
-    )
+    .filter(({ point, screenPoint }) => isOnLand(point) && isInsidePadding(screenPoint, viewport))
     .sort((first, second) => getCenterDistanceKm(first) - getCenterDistanceKm(second));
+}
+
+/** Whether a marker at `candidate` would be whole on the screen and clear of `obstacles`. */
+export function hasRoomForMarker(
+  { screenPoint: { x, y } }: Candidate,
+  screenWidth: number,
+  obstacles: readonly ScreenRectangle[],
+): boolean {
+  const left = x - CLEARANCE.x;
+  const right = x + CLEARANCE.x;
+  const overlaps = (obstacle: ScreenRectangle) =>
+    right >= obstacle.left &&
+    left <= obstacle.right &&
+    y + CLEARANCE.y >= obstacle.top &&
+    y - CLEARANCE.y <= obstacle.bottom;
+  return left >= 0 && right <= screenWidth && !obstacles.some(overlaps);
 }
