@@ -1,5 +1,6 @@
 import { getWorldSize, projectToScreen, type Viewport } from '@/domain/geo/viewport';
 import type { MapLine, MapMarker, MapOverlay } from '@/types/MapViewProps';
+import { memo } from 'react';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -21,7 +22,12 @@ export function OverlayImage({ overlay, viewport }: { overlay: MapOverlay; viewp
   );
 }
 
-export function Lines({ lines, viewport }: { lines: readonly MapLine[]; viewport: Viewport }) {
+interface LinesProps {
+  lines: readonly MapLine[];
+  viewport: Viewport;
+}
+
+export const Lines = memo(function Lines({ lines, viewport }: LinesProps) {
   return (
     <Svg {...viewport.size} style={StyleSheet.absoluteFill} aria-hidden>
       {lines.map(({ id, from, to, color, width }) => {
@@ -46,9 +52,14 @@ export function Lines({ lines, viewport }: { lines: readonly MapLine[]; viewport
       })}
     </Svg>
   );
+});
+
+interface MarkerProps {
+  marker: MapMarker;
+  viewport: Viewport;
 }
 
-export function Marker({ marker, viewport }: { marker: MapMarker; viewport: Viewport }) {
+export const Marker = memo(function Marker({ marker, viewport }: MarkerProps) {
   const { coordinates, size, content, accessibilityLabel, onPress } = marker;
   const { x, y } = projectToScreen(coordinates, viewport);
   const frame = { ...size, left: x - size.width / 2, top: y - size.height / 2 };
@@ -73,7 +84,7 @@ export function Marker({ marker, viewport }: { marker: MapMarker; viewport: View
       {content}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   marker: { position: 'absolute' },
