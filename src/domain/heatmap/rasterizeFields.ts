@@ -47,13 +47,15 @@ export function rasterizeFields({ fog, high, xAxis, yAxis, shadeTable }: RasterI
   const readHighColumn = createColumnReader(high);
 
   const pixels = new Uint32Array(width * height);
+  // Metro compiles an import to a getter, which the loop would call for every pixel.
+  const shadeCount = SHADE_COUNT;
   for (let x = 0; x < width; x++) {
     const fogColumn = readFogColumn(x);
     const highColumn = readHighColumn(x);
     for (let y = 0, index = x; y < height; y++, index += width) {
       const fogShade = shadeTable[fogColumn[y]!]!;
       const highShade = shadeTable[highColumn[y]!]!;
-      pixels[index] = PIXEL_TABLE[fogShade * SHADE_COUNT + highShade]!;
+      pixels[index] = PIXEL_TABLE[fogShade * shadeCount + highShade]!;
     }
   }
   const image = { width, height, bytes: new Uint8Array(pixels.buffer) };

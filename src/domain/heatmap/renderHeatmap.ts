@@ -10,10 +10,13 @@ import { createShadeTable } from './palette';
 import { createPixelAxis } from './pixelAxis';
 import { rasterizeFields } from './rasterizeFields';
 
-/** `draft` keeps up with the slider. Its wider band edges hide its larger pixels. */
+/**
+ * The aspect is that of the map above the panel, so that pixels are about square. `draft` keeps up
+ * with the slider. Its wider band edges hide its larger pixels.
+ */
 const RESOLUTIONS = {
-  draft: { width: 64, height: 128, shadeTable: createShadeTable(5) },
-  full: { width: 192, height: 384, shadeTable: createShadeTable(1.5) },
+  draft: { width: 68, height: 96, shadeTable: createShadeTable(5) },
+  full: { width: 208, height: 296, shadeTable: createShadeTable(1.5) },
 };
 
 export type HeatmapResolution = keyof typeof RESOLUTIONS;
