@@ -19,6 +19,7 @@ import type { ColorName } from '@/theme';
 import { StaleChip } from '../forecast/ForecastAge';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
+import { TextSpan } from '../ui/TextSpan';
 
 const PHASE_APPEARANCE: Record<LightPhase, { label: string; color: ColorName }> = {
   day: { label: 'Daylight', color: 'secondary' },
@@ -63,9 +64,9 @@ export function MapHeader(props: MapHeaderProps) {
           maxFontSizeMultiplier={1.15}
         >
           {formatShortDate(getLocalDate(timeMs, zone))} ·{' '}
-          <AppText variant="label" color={phase.color} maxFontSizeMultiplier={1.15}>
+          <TextSpan variant="label" color={phase.color}>
             {phase.label}
-          </AppText>
+          </TextSpan>
         </AppText>
         <View className="flex-row items-baseline gap-1.5">
           <AppText variant={isCompact ? 'displayCompact' : 'display'} allowFontScaling={false}>

@@ -18,6 +18,7 @@ import { describeMetric, LEVEL_COLORS } from '../forecast/MetricBadge';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { TextSpan } from '../ui/TextSpan';
 
 import { CaveatNotes } from './CaveatNotes';
 import { BEST_LABELS, describeCaveats } from './rowText';
@@ -102,9 +103,9 @@ export function BestSpotCard({ bestSpot, onPress }: BestSpotCardProps) {
         </View>
         <AppText variant="display" color={LEVEL_COLORS[level].text}>
           {value}
-          <AppText variant="time" color={LEVEL_COLORS[level].text}>
+          <TextSpan variant="time" color={LEVEL_COLORS[level].text}>
             %
-          </AppText>
+          </TextSpan>
         </AppText>
       </View>
       <AppText variant="caption" color="secondary">

@@ -13,6 +13,7 @@ import { SUN_EVENT_APPEARANCE } from '../forecast/appearance';
 import { LowConfidenceNote } from '../forecast/ForecastNote';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { TextSpan } from '../ui/TextSpan';
 
 import { EventRow } from './EventRow';
 import { NoEventRow } from './NoEventRow';
@@ -58,9 +59,9 @@ export function DayCard({ day, report, isLoading, onSelectTime }: DayCardProps) 
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-3 pt-3">
         <AppText role="heading" variant="strong">
           {title.name}{' '}
-          <AppText variant="label" color="secondary">
+          <TextSpan variant="label" color="secondary">
             {title.detail}
-          </AppText>
+          </TextSpan>
         </AppText>
         {hasNextEvent && (
           <AppText variant="caption" color={SUN_EVENT_APPEARANCE[firstEvent.kind].color}>

@@ -9,6 +9,7 @@ import type { LocalDate } from '@/domain/time/localDate';
 import { SUN_EVENT_APPEARANCE } from '../forecast/appearance';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { TextSpan } from '../ui/TextSpan';
 
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 
@@ -42,9 +43,11 @@ export function EventHeadline({ event, date, timeFormat, isDimmed }: EventHeadli
       <View className={`shrink grow ${layoutClasses}`}>
         <AppText variant="time" color={textColor} className="min-w-[68px]">
           {getApproximationMark(zone) + digits}
-          {period && <AppText variant="microStrong" color={textColor}>{`\u00A0${period}`}</AppText>}
+          {period && (
+            <TextSpan variant="microStrong" color={textColor}>{`\u00A0${period}`}</TextSpan>
+          )}
           {dayOffsetMark && (
-            <AppText variant="microStrong" color="warning">{`\u00A0${dayOffsetMark}`}</AppText>
+            <TextSpan variant="microStrong" color="warning">{`\u00A0${dayOffsetMark}`}</TextSpan>
           )}
         </AppText>
         <View className="flex-row items-center gap-1">

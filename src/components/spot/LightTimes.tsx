@@ -4,6 +4,7 @@ import type { LightBand } from '@/domain/solar/lightPhase';
 import { formatTimeRange, type TimeFormat } from '@/domain/spot/formatSpotTimes';
 
 import { AppText } from '../ui/AppText';
+import { TextSpan } from '../ui/TextSpan';
 
 interface LightTimesProps {
   /** Blue and golden bands, in order. */
@@ -16,9 +17,9 @@ export function LightTimes({ light, timeFormat }: LightTimesProps) {
     <View className="flex-row flex-wrap gap-x-3">
       {light.map((band) => (
         <AppText key={band.startMs} variant="caption" color="secondary">
-          <AppText variant="caption" color={band.phase === 'blue' ? 'blueText' : 'warning'}>
+          <TextSpan variant="caption" color={band.phase === 'blue' ? 'blueText' : 'warning'}>
             {band.phase === 'blue' ? 'Blue' : 'Golden'}
-          </AppText>{' '}
+          </TextSpan>{' '}
           {formatTimeRange(band, timeFormat)}
         </AppText>
       ))}
