@@ -55,7 +55,8 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
 
   return (
     // On Android the map stays mounted under the other screens, where TalkBack would find it.
-    <View className="flex-1 bg-mapWater" aria-hidden={!isFocused}>
+    // Not collapsable: a change of `aria-hidden` would otherwise re-parent the native map.
+    <View className="flex-1 bg-mapWater" collapsable={false} aria-hidden={!isFocused}>
       <ForecastMap grid={grid} bestPlaces={best.places} padding={padding} />
       <EdgeShade edge="top" height={2 * layout.top} />
       <EdgeShade edge="bottom" height={padding.bottom} />

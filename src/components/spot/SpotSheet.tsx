@@ -50,7 +50,12 @@ function OpenSpotSheet({ pin, onHeightChange }: SpotSheetProps & { pin: Pin }) {
       pointerEvents="box-none"
       style={StyleSheet.absoluteFill}
     >
-      <View aria-hidden={isNaming} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <View
+        aria-hidden={isNaming}
+        collapsable={false}
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
+      >
         <BottomSheet
           index={snapIndex}
           snapPoints={snapPoints}
