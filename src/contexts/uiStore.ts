@@ -25,6 +25,8 @@ export interface UiState extends Settings {
   settledTimeMs: number;
   isDragging: boolean;
   pin: Pin | null;
+  /** True while the dialog that saves the pin is open. */
+  isNamingPin: boolean;
 
   setLayer: (layer: Layer) => void;
   setSpotSortOrder: (spotSortOrder: SpotSortOrder) => void;
@@ -34,6 +36,7 @@ export interface UiState extends Settings {
   startDrag: () => void;
   endDrag: () => void;
   setPin: (pin: Pin | null) => void;
+  setIsNamingPin: (isNamingPin: boolean) => void;
   /** Drops a pin and moves the map to it, close enough to read the surroundings. */
   openSpot: (coordinates: Coordinates) => void;
 }
@@ -46,6 +49,7 @@ export function createUiStore(settings: Settings): StoreApi<UiState> {
     settledTimeMs: 0,
     isDragging: false,
     pin: null,
+    isNamingPin: false,
 
     setLayer: (layer) => set({ layer }),
     setSpotSortOrder: (spotSortOrder) => set({ spotSortOrder }),
@@ -60,7 +64,8 @@ export function createUiStore(settings: Settings): StoreApi<UiState> {
     startDrag: () => set({ isDragging: true }),
     endDrag: () =>
       set(({ selectedTimeMs }) => ({ isDragging: false, settledTimeMs: selectedTimeMs })),
-    setPin: (pin) => set({ pin }),
+    setPin: (pin) => set({ pin, isNamingPin: false }),
+    setIsNamingPin: (isNamingPin) => set({ isNamingPin }),
     openSpot: ({ lat, lon }) => {
       const { camera, moveCamera, setPin } = get();
       moveCamera({ center: { lat, lon }, zoom: Math.max(camera.zoom, SPOT_ZOOM) });

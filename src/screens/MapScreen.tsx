@@ -29,6 +29,7 @@ import type { ScreenProps } from '@/types/routes';
 
 export function MapScreen({ navigation }: ScreenProps<'Map'>) {
   const isFocused = useIsFocused();
+  const isNamingPin = useUiState((state) => state.isNamingPin);
   const locateMe = useLocateMe();
   const { size, layout, sheetHeight, setSheetHeight, handleHeaderCardLayout, handlePanelLayout } =
     useMapLayout();
@@ -57,45 +58,47 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
     // On Android the map stays mounted under the other screens, where TalkBack would find it.
     // Not collapsable: a change of `aria-hidden` would otherwise re-parent the native map.
     <View className="flex-1 bg-mapWater" collapsable={false} aria-hidden={!isFocused}>
-      <ForecastMap grid={grid} bestPlaces={best.places} padding={padding} />
-      <EdgeShade edge="top" height={2 * layout.top} />
-      <EdgeShade edge="bottom" height={padding.bottom} />
-      <CenterMark viewport={viewport} ratings={best.ratings} />
-      {forecast.isLoading && <LoadingBar width={size.width} />}
-      <MaxFontScaleContext value={layout.maxFontScale}>
-        {layout.isHeaderVisible && (
-          <MapTopBar top={layout.top} onNavigate={(route) => navigation.navigate(route)}>
-            <MapHeader
-              center={camera.center}
-              zone={zone}
-              isCompact={layout.isCompact}
-              fetchedAtMs={grid && getOldestFetchTimeMs(grid.points)}
-              onLayout={handleHeaderLayout}
-              onCardLayout={handleHeaderCardLayout}
-            />
-          </MapTopBar>
-        )}
-        {sheetHeight === 0 && (
-          <MapBottomBar
-            bottom={layout.panelBottom}
-            notice={<MapNotice kind={noticeKind} forecast={forecast} best={best} zone={zone} />}
-            onNoticeLayout={handleNoticeLayout}
-            locateMe={locateMe}
-          >
-            <MapPanel
-              grid={grid}
-              isLoading={forecast.isLoading}
-              center={camera.center}
-              centerPoint={centerPoint}
-              zone={zone}
-              outlooks={best.outlooks}
-              width={size.width - 2 * PANEL_MARGIN}
-              isCompact={layout.isCompact}
-              onLayout={handlePanelLayout}
-            />
-          </MapBottomBar>
-        )}
-      </MaxFontScaleContext>
+      <View className="flex-1" collapsable={false} aria-hidden={isNamingPin}>
+        <ForecastMap grid={grid} bestPlaces={best.places} padding={padding} />
+        <EdgeShade edge="top" height={2 * layout.top} />
+        <EdgeShade edge="bottom" height={padding.bottom} />
+        <CenterMark viewport={viewport} ratings={best.ratings} />
+        {forecast.isLoading && <LoadingBar width={size.width} />}
+        <MaxFontScaleContext value={layout.maxFontScale}>
+          {layout.isHeaderVisible && (
+            <MapTopBar top={layout.top} onNavigate={(route) => navigation.navigate(route)}>
+              <MapHeader
+                center={camera.center}
+                zone={zone}
+                isCompact={layout.isCompact}
+                fetchedAtMs={grid && getOldestFetchTimeMs(grid.points)}
+                onLayout={handleHeaderLayout}
+                onCardLayout={handleHeaderCardLayout}
+              />
+            </MapTopBar>
+          )}
+          {sheetHeight === 0 && (
+            <MapBottomBar
+              bottom={layout.panelBottom}
+              notice={<MapNotice kind={noticeKind} forecast={forecast} best={best} zone={zone} />}
+              onNoticeLayout={handleNoticeLayout}
+              locateMe={locateMe}
+            >
+              <MapPanel
+                grid={grid}
+                isLoading={forecast.isLoading}
+                center={camera.center}
+                centerPoint={centerPoint}
+                zone={zone}
+                outlooks={best.outlooks}
+                width={size.width - 2 * PANEL_MARGIN}
+                isCompact={layout.isCompact}
+                onLayout={handlePanelLayout}
+              />
+            </MapBottomBar>
+          )}
+        </MaxFontScaleContext>
+      </View>
       <SpotSheet onHeightChange={setSheetHeight} />
     </View>
   );

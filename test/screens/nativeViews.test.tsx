@@ -24,3 +24,24 @@ it('hides the map behind another screen without re-parenting it', async () => {
   );
   expect(hiddenMapParents.at(-1).props.collapsable).toBe(false);
 });
+
+describe('the dialog that saves a pin', () => {
+  it('is modal for VoiceOver', async () => {
+    await renderSheet();
+    await pressButton('Save spot');
+    expect(screen.getByLabelText('Name this spot')).toHaveProp('accessibilityViewIsModal', true);
+  });
+
+  it('hides the map’s buttons from screen readers', async () => {
+    await renderSheet();
+    await pressButton('Save spot');
+    expect(screen.queryByRole('button', { name: 'Countries' })).toBeNull();
+  });
+
+  it('shows them again when it closes', async () => {
+    await renderSheet();
+    await pressButton('Save spot');
+    await pressButton('Cancel');
+    expect(screen.getByRole('button', { name: 'Countries' })).toBeOnTheScreen();
+  });
+});

@@ -30,7 +30,8 @@ function OpenSpotSheet({ pin, onHeightChange }: SpotSheetProps & { pin: Pin }) {
   const { report, forecast } = useSpotReport(pin);
   const [snapIndex, setSnapIndex] = useState(PEEK_INDEX);
   const [summaryHeight, setSummaryHeight] = useState(0);
-  const [isNaming, setIsNaming] = useState(false);
+  const isNaming = useUiState((state) => state.isNamingPin);
+  const setIsNaming = useUiState((state) => state.setIsNamingPin);
 
   const { height: screenHeight } = useSafeAreaFrame();
   const { bottom: bottomInset } = useSafeAreaInsets();
@@ -62,6 +63,9 @@ function OpenSpotSheet({ pin, onHeightChange }: SpotSheetProps & { pin: Pin }) {
           enableDynamicSizing={false}
           enablePanDownToClose
           accessible={false}
+          // TalkBack would otherwise stop at the default label and role, as a slider.
+          accessibilityLabel={null}
+          accessibilityRole={null}
           animationConfigs={ANIMATION_CONFIG}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}

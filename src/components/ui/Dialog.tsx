@@ -24,6 +24,8 @@ export function Dialog({ title, subtitle, onDismissRequest, children }: DialogPr
     <View
       role="dialog"
       aria-modal
+      // A native View ignores `aria-modal`.
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onDismissRequest}
       className="absolute inset-0 z-10 bg-scrim"
