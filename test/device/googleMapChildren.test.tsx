@@ -1,7 +1,7 @@
 import '../support/registerNativeMaps';
 
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Text } from 'react-native';
 import { Marker, Overlay, Polyline } from 'react-native-maps';
 
 import {
@@ -127,6 +127,18 @@ describe('a marker', () => {
     fireEvent(screen.getByLabelText('Marker saved'), 'press', { stopPropagation });
     expect(onPress).toHaveBeenCalledTimes(1);
     expect(stopPropagation).toHaveBeenCalledTimes(1);
+  });
+
+  it('has no title, which a tap would show in a callout', () => {
+    renderGoogleMap({ markers: [createMarker('pin')] });
+    expect(screen.UNSAFE_getByType(Marker).props.title).toBeUndefined();
+  });
+
+  it('has its label as its title while a screen reader is on', async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+    renderGoogleMap({ markers: [createMarker('pin')] });
+    await act(async () => {});
+    expect(screen.UNSAFE_getByType(Marker).props.title).toBe('Marker pin');
   });
 
   it('is drawn over earlier markers', () => {

@@ -17,6 +17,7 @@ import { DARK_MAP_STYLE } from './darkMapStyle';
 import { HeatmapOverlays } from './HeatmapOverlays';
 import { SnapshotMarker } from './SnapshotMarker';
 import { useCameraSync } from './useCameraSync';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 /** Overlays are always at 0. */
@@ -29,6 +30,7 @@ export function GoogleMapView(props: MapViewProps) {
   const [initialCamera] = useState(() => toGoogleCamera(camera));
   const [readyCount, setReadyCount] = useState(0);
   const [{ width: mapWidth }, handleLayout] = useElementSize();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const padding = readyCount > 0 ? props.padding : NO_PADDING;
   const { handleRegionChangeStart, handleRegionChangeComplete } = useCameraSync({
     mapRef,
@@ -85,7 +87,12 @@ export function GoogleMapView(props: MapViewProps) {
             />
           ))}
           {markers.map((marker, index) => (
-            <SnapshotMarker key={marker.id} marker={marker} zIndex={FIRST_MARKER_Z_INDEX + index} />
+            <SnapshotMarker
+              key={marker.id}
+              marker={marker}
+              zIndex={FIRST_MARKER_Z_INDEX + index}
+              hasTitle={isScreenReaderEnabled}
+            />
           ))}
         </Fragment>
       </MapView>

@@ -14,12 +14,15 @@ const SNAPSHOT_DELAY_MS = 250;
 interface SnapshotMarkerProps {
   marker: MapMarker;
   zIndex: number;
+  /** Google's maps read a marker's title aloud, but also show it in a callout after a tap. */
+  hasTitle: boolean;
 }
 
 /** While `tracksViewChanges` is on, the map redraws the marker's bitmap on every frame. */
 export const SnapshotMarker = memo(function SnapshotMarker({
   marker,
   zIndex,
+  hasTitle,
 }: SnapshotMarkerProps) {
   const [isTracking, setIsTracking] = useState(true);
   const stopTracking = useDebouncedCallback(() => setIsTracking(false), SNAPSHOT_DELAY_MS);
@@ -30,6 +33,7 @@ export const SnapshotMarker = memo(function SnapshotMarker({
       zIndex={zIndex}
       tracksViewChanges={isTracking}
       accessibilityLabel={marker.accessibilityLabel}
+      title={hasTitle ? marker.accessibilityLabel : undefined}
       // Otherwise the tap bubbles to the map's `onPress`.
       stopPropagation
       onPress={() => marker.onPress?.()}
