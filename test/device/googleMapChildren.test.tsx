@@ -103,6 +103,13 @@ describe('an overlay', () => {
     });
   });
 
+  it('is mounted once when the map first becomes ready', () => {
+    const renderOverlay = jest.spyOn(Overlay.prototype, 'render');
+    renderGoogleMap({ overlays: createOverlays(0) });
+    expect(new Set(renderOverlay.mock.contexts).size).toBe(1);
+    renderOverlay.mockRestore();
+  });
+
   it('is remounted when the map is ready a second time', () => {
     renderGoogleMap({ overlays: createOverlays(0) });
     const { instance } = getOverlay();

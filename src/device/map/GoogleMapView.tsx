@@ -74,27 +74,29 @@ export function GoogleMapView(props: MapViewProps) {
         onPoiClick={handlePress}
       >
         {/* A reattached Android map is ready again, with its children as they first mounted. */}
-        <Fragment key={readyCount}>
-          <HeatmapOverlays overlays={overlays} />
-          {lines.map(({ id, from, to, color, width }) => (
-            <Polyline
-              key={id}
-              coordinates={[toLatLng(from), toLatLng(to)]}
-              strokeColor={color}
-              strokeWidth={width}
-              zIndex={LINE_Z_INDEX}
-              geodesic
-            />
-          ))}
-          {markers.map((marker, index) => (
-            <SnapshotMarker
-              key={marker.id}
-              marker={marker}
-              zIndex={FIRST_MARKER_Z_INDEX + index}
-              hasTitle={isScreenReaderEnabled}
-            />
-          ))}
-        </Fragment>
+        {readyCount > 0 && (
+          <Fragment key={readyCount}>
+            <HeatmapOverlays overlays={overlays} />
+            {lines.map(({ id, from, to, color, width }) => (
+              <Polyline
+                key={id}
+                coordinates={[toLatLng(from), toLatLng(to)]}
+                strokeColor={color}
+                strokeWidth={width}
+                zIndex={LINE_Z_INDEX}
+                geodesic
+              />
+            ))}
+            {markers.map((marker, index) => (
+              <SnapshotMarker
+                key={marker.id}
+                marker={marker}
+                zIndex={FIRST_MARKER_Z_INDEX + index}
+                hasTitle={isScreenReaderEnabled}
+              />
+            ))}
+          </Fragment>
+        )}
       </MapView>
     </View>
   );
