@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { dragSliderThrough, getHeader, getHeatmapUri, getSlider } from '../support/mapScreen';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
+import { advanceTime, LAKE_DISTRICT, pressButton, renderApp, tapMap } from '../support/renderApp';
+import { getSelectedHour } from '../support/spotSheet';
 
 const HOUR_MS = 3_600_000;
 
@@ -103,4 +105,14 @@ it('explains the absence of sunrises in polar day', async () => {
   await renderApp({ center: { lat: 78.2, lon: 15.6 }, time: '2027-06-21T10:00:00Z' });
   expect(screen.getByText('Sun does not set')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Sunrise/ })).toBeNull();
+});
+
+it('ends a drag when a second finger opens the sheet', async () => {
+  await renderApp();
+  const { handlers } = getByGestureTestId('time-slider-pan');
+  await act(async () => handlers.onBegin({ x: 1000 }));
+  await advanceTime(100);
+  await tapMap(LAKE_DISTRICT);
+  await advanceTime(1500);
+  expect(getSelectedHour().getByText('Thu 20:00')).toBeOnTheScreen();
 });

@@ -20,7 +20,7 @@ export function SheetHandle() {
   const pressPositionRef = useRef<number | null>(null);
 
   function toggleHeight() {
-    // The handle follows the pointer, so a drag can also end as a press.
+    // In a browser, a drag of the handle also ends as a press. A phone sends no pointer event.
     const position = animatedPosition.get();
     const dragDistance = Math.abs(position - (pressPositionRef.current ?? position));
     pressPositionRef.current = null;

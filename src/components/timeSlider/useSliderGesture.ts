@@ -27,6 +27,9 @@ export function useSliderGesture(
     position.set(withTiming(hourIndex, { duration: MOTION_DURATION_MS }));
   }, [hourIndex, isDragging, position, reportedIndex]);
 
+  // A second finger can open the sheet, which unmounts the slider before its gesture ends.
+  useEffect(() => endDrag, [endDrag]);
+
   const gesture = useMemo(() => {
     const moveThumb = (x: number) => {
       'worklet';
