@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import MapView from 'react-native-maps';
 
 import { GoogleMapView } from '@/device/map/GoogleMapView';
@@ -70,6 +70,8 @@ export function renderGoogleMap({ isReady = true, ...initialProps } = {}) {
     onRegionChangeComplete: jest.fn(),
     ...initialProps,
   };
+  // Stays pending, so that no state changes after a synchronous test has ended.
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockReturnValue(new Promise(() => {}));
   render(<GoogleMapView {...props} />);
   const { instance } = getLibraryMap();
   const animateCamera = jest.spyOn(instance, 'animateCamera').mockImplementation();
