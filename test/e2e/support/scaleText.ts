@@ -9,8 +9,9 @@ export function scaleText(scale: number): void {
 
   // The browser's Text ignores these props, so they are read from the element's React fiber.
   const getElementScale = (element: HTMLElement): number => {
-    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
-    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+    const [, elementFiber] =
+      Object.entries(element).find(([key]) => key.startsWith('__reactFiber$')) ?? [];
+    for (let fiber = elementFiber; fiber; fiber = fiber.return) {
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
       if (allowFontScaling === false) return 1;
       if (maxFontSizeMultiplier) return Math.min(scale, maxFontSizeMultiplier);
