@@ -3,10 +3,10 @@ import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from './directories';
 import { runExpo } from './runExpo';
 import { withTemporaryDirectory } from './withTemporaryDirectory';
 
-const PROJECT_DIRECTORY = path.dirname(__dirname);
 const PLATFORMS = ['ios', 'android'] as const;
 const MAX_BUNDLE_BYTES = 6_000_000;
 /** A source map lists paths from the project root, with a leading slash. */
@@ -34,8 +34,8 @@ function checkBundle(platform: string, bundlePath: string): void {
   assert(size <= MAX_BUNDLE_BYTES, `${platform} bundle is ${size} bytes, over ${MAX_BUNDLE_BYTES}`);
 }
 
-withTemporaryDirectory((outputDirectory) => {
-  runExpo(PROJECT_DIRECTORY, [
+void withTemporaryDirectory(async (outputDirectory) => {
+  const exitCode = await runExpo(PROJECT_DIRECTORY, [
     'export',
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     '--source-maps',
@@ -43,6 +43,7 @@ withTemporaryDirectory((outputDirectory) => {
     '--output-dir',
     outputDirectory,
   ]);
+  assert.equal(exitCode, 0, `expo export exited with code ${exitCode}`);
 
   const assets = Object.values(readJson<AssetMap>(path.join(outputDirectory, 'assetmap.json')));
   const fontNames = assets.filter(({ type }) => type === 'ttf').map(({ name }) => name);

@@ -4,10 +4,10 @@ import assert from 'node:assert/strict';
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from './directories';
 import { runExpo } from './runExpo';
 import { withTemporaryDirectory } from './withTemporaryDirectory';
 
-const PROJECT_DIRECTORY = path.dirname(__dirname);
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets'];
 const PLACEHOLDER_KEYS = {
   GOOGLE_MAPS_IOS_API_KEY: 'placeholder-ios-key',
@@ -47,12 +47,13 @@ function checkInfoPlist(filePath: string): void {
   console.log(`ios: ${permissions.join(', ')}; no background modes`);
 }
 
-withTemporaryDirectory((directory) => {
+void withTemporaryDirectory(async (directory) => {
   for (const name of PREBUILD_INPUTS) {
     cpSync(path.join(PROJECT_DIRECTORY, name), path.join(directory, name), { recursive: true });
   }
   symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
-  runExpo(directory, ['prebuild', '--no-install'], PLACEHOLDER_KEYS);
+  const exitCode = await runExpo(directory, ['prebuild', '--no-install'], PLACEHOLDER_KEYS);
+  assert.equal(exitCode, 0, `expo prebuild exited with code ${exitCode}`);
 
   checkAndroidManifest(path.join(directory, 'android/app/src/main/AndroidManifest.xml'));
   checkInfoPlist(path.join(directory, 'ios/Mistlight/Info.plist'));

@@ -3,10 +3,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 /** Calls `callback` with an empty directory, which is deleted afterwards. */
-export function withTemporaryDirectory(callback: (directory: string) => void): void {
+export async function withTemporaryDirectory(
+  callback: (directory: string) => Promise<void>,
+): Promise<void> {
   const directory = mkdtempSync(path.join(tmpdir(), 'mistlight-'));
   try {
-    callback(directory);
+    await callback(directory);
   } finally {
     rmSync(directory, { recursive: true });
   }

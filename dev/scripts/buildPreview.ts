@@ -1,7 +1,9 @@
 import { parseArgs } from 'node:util';
 
+import { DEV_DIRECTORY } from '../../scripts/directories';
+import { runExpo } from '../../scripts/runExpo';
+
 import { buildMapTiles } from './buildMapTiles';
-import { runExpo } from './runExpo';
 
 const { values } = parseArgs({
   options: { 'output-dir': { type: 'string', default: 'dist' }, 'no-minify': { type: 'boolean' } },
@@ -9,6 +11,11 @@ const { values } = parseArgs({
 const exportFlags = values['no-minify'] ? ['--no-minify'] : [];
 
 buildMapTiles();
-runExpo(['export', '--platform', 'web', ...exportFlags, '--output-dir', values['output-dir']]).then(
-  process.exit,
-);
+runExpo(DEV_DIRECTORY, [
+  'export',
+  '--platform',
+  'web',
+  ...exportFlags,
+  '--output-dir',
+  values['output-dir'],
+]).then(process.exit);

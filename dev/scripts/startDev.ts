@@ -1,11 +1,12 @@
 import getPort from 'get-port';
 import { parseArgs } from 'node:util';
 
+import { DEV_DIRECTORY } from '../../scripts/directories';
+import { runExpo } from '../../scripts/runExpo';
 import { DEFAULT_WEATHER_SERVER_PORT } from '../launchParameters';
 import { startWeatherServer } from '../weatherServer/startWeatherServer';
 
 import { buildMapTiles } from './buildMapTiles';
-import { runExpo } from './runExpo';
 
 const DEFAULT_PREVIEW_PORT = 8081;
 
@@ -18,9 +19,13 @@ async function startDev(): Promise<number> {
   await startWeatherServer({ port: weatherPort, host: values.lan ? '0.0.0.0' : '127.0.0.1' });
   console.log(`\nMistlight preview, with sample weather: http://localhost:${previewPort}\n`);
 
-  return runExpo(['start', '--go', values.lan ? '--lan' : '--localhost', '--port', previewPort], {
-    EXPO_PUBLIC_WEATHER_SERVER_PORT: String(weatherPort),
-  });
+  return runExpo(
+    DEV_DIRECTORY,
+    ['start', '--go', values.lan ? '--lan' : '--localhost', '--port', previewPort],
+    {
+      EXPO_PUBLIC_WEATHER_SERVER_PORT: String(weatherPort),
+    },
+  );
 }
 
 startDev().then(process.exit);
