@@ -9,7 +9,7 @@ import { createFakePhone, type FakePhone } from './createFakePhone';
 import { FakeMapView } from './FakeMapView';
 
 /** 21:04 in London. */
-export const DEFAULT_TIME = '2027-10-11T20:04:00Z';
+const DEFAULT_TIME = '2027-10-11T20:04:00Z';
 export const LAKE_DISTRICT = { lat: 54.45, lon: -3.05 };
 
 const TIMER_STEP_MS = 100;

@@ -11,7 +11,7 @@ export const PADDING = { top: 120, right: 8, bottom: 320, left: 8 };
 const MAP_SIZE = { width: 390, height: 844 };
 
 /** The region that the current platform's native code reports for `camera`. */
-export function createNativeRegion(camera) {
+function createNativeRegion(camera) {
   const bounds = getVisibleBounds({
     camera,
     size: {

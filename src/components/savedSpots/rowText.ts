@@ -38,7 +38,7 @@ export interface RowText {
 }
 
 /** "London" for Europe/London, or the offset of a zone with no name. */
-export function formatShortZoneName(zone: PlaceZone): string {
+function formatShortZoneName(zone: PlaceZone): string {
   if (zone.kind === 'fixed') return formatUtcOffset(zone.offsetSec);
   return zone.name.slice(zone.name.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }

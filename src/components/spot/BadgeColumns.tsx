@@ -7,7 +7,7 @@ import { METRIC_APPEARANCE } from '../forecast/appearance';
 import { BADGE_WIDTH, MetricBadge } from '../forecast/MetricBadge';
 import { AppText } from '../ui/AppText';
 
-export const COLUMN_METRICS = listLayerMetrics('both');
+const COLUMN_METRICS = listLayerMetrics('both');
 
 /** Hidden from screen readers, since each badge names its metric. */
 export function BadgeColumnNames() {

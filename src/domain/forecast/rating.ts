@@ -10,7 +10,7 @@ export const FOG_CLEARING_WIND_KMH = 22;
 /** From this much low or mid cloud, little high cloud is visible from the ground. */
 export const OBSCURING_CLOUD_PERCENT = 70;
 /** A value with a caution ranks as if it were this fraction of itself. */
-export const CAUTION_RANK_FACTOR = 0.6;
+const CAUTION_RANK_FACTOR = 0.6;
 
 export type Level = 'low' | 'medium' | 'high';
 

@@ -1,5 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
 import type { Coordinates } from '../geo/coordinates';
 
 import { HORIZON_ALTITUDE_DEG } from './altitudes';
@@ -13,9 +11,6 @@ export interface SunEvent {
   timeMs: number;
   azimuthDeg: number;
 }
-
-/** Outside polar day and night, successive sunrises are less than this far apart. */
-const SUNRISE_SEARCH_DURATION_MS = 2 * millisecondsInDay;
 
 export function findSunEvent(
   coordinates: Coordinates,
@@ -41,10 +36,4 @@ export function listSunEvents(
     ])
     .filter((event) => event !== null)
     .filter(({ timeMs }) => timeMs >= startMs && timeMs < endMs);
-}
-
-/** Null in polar day or night, until the sunrise that ends it is under two days away. */
-export function findNextSunrise(coordinates: Coordinates, nowMs: number): SunEvent | null {
-  const events = listSunEvents(coordinates, nowMs, nowMs + SUNRISE_SEARCH_DURATION_MS);
-  return events.find(({ kind }) => kind === 'sunrise') ?? null;
 }

@@ -7,9 +7,9 @@ export const SATURATED_SPREAD_C = 1;
 /** Radiation fog usually needs less wind than this. */
 export const LIGHT_WIND_KMH = 8;
 /** From this much low cloud, it accounts for a large part of a middling fog score. */
-export const EXTENSIVE_LOW_CLOUD_PERCENT = 70;
+const EXTENSIVE_LOW_CLOUD_PERCENT = 70;
 /** Under this much high cloud, there is practically none. */
-export const TRACE_HIGH_CLOUD_PERCENT = 10;
+const TRACE_HIGH_CLOUD_PERCENT = 10;
 
 /** Dew point can exceed temperature by a rounding error, so the result is at least 0. */
 export function computeDewPointSpreadC({ tempC, dewC }: WeatherValues): number | null {

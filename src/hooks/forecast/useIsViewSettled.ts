@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export const VIEW_DEBOUNCE_MS = 800;
+const VIEW_DEBOUNCE_MS = 800;
 
 /** True for the first `viewKey`, and for a later one once it has lasted `VIEW_DEBOUNCE_MS`. */
 export function useIsViewSettled(viewKey: string): boolean {

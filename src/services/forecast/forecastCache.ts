@@ -10,7 +10,7 @@ import type { Clock } from '@/types/AppDependencies';
 export const MAX_GRID_COUNT = 30;
 /** The points of saved spots do not count toward this limit. */
 export const MAX_PIN_COUNT = 20;
-export const MAX_CENTER_COUNT = 50;
+const MAX_CENTER_COUNT = 50;
 
 /** Keyed by `getCoordinatesKey`, most recently used first. */
 export type PointMap = ReadonlyMap<string, ForecastPoint>;

@@ -6,7 +6,7 @@ import type { Backoff } from './backoff';
 import { RateLimitError, RequestDroppedError, RequestFailedError } from './forecastErrors';
 
 /** The service allows 600 a minute, and counts each point as one call. */
-export const MAX_POINTS_PER_MINUTE = 590;
+const MAX_POINTS_PER_MINUTE = 590;
 
 const PRIORITY_RANKS = { pin: 0, center: 1, grid: 2, savedSpots: 3 };
 

@@ -1,4 +1,6 @@
-import { findNextSunrise, listSunEvents } from '@/domain/solar/sunEvents';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { listSunEvents } from '@/domain/solar/sunEvents';
 
 import { findReferenceEventMs } from '../../support/solarReference';
 
@@ -24,11 +26,14 @@ test('a longitude beyond 180° gives the events of its wrapped equivalent', () =
 });
 
 test('just after a sunrise, the next one is that of the following day', () => {
-  const nowMs = findNextSunrise(TOKYO, START_MS).timeMs + 60_000;
+  const findSunriseMs = (startMs) =>
+    listSunEvents(TOKYO, startMs, END_MS).find(({ kind }) => kind === 'sunrise').timeMs;
+  const nowMs = findSunriseMs(START_MS) + 60_000;
   const expectedMs = findReferenceEventMs(TOKYO, 'sunrise', nowMs + 3_600_000);
-  expect(Math.abs(findNextSunrise(TOKYO, nowMs).timeMs - expectedMs)).toBeLessThan(5000);
+  expect(Math.abs(findSunriseMs(nowMs) - expectedMs)).toBeLessThan(5000);
 });
 
-test.each(['2027-06-21', '2027-12-21'])('Svalbard has no next sunrise on %s', (date) => {
-  expect(findNextSunrise(SVALBARD, Date.parse(date))).toBeNull();
+test.each(['2027-06-21', '2027-12-21'])('Svalbard has no event in the two days from %s', (date) => {
+  const startMs = Date.parse(date);
+  expect(listSunEvents(SVALBARD, startMs, startMs + 2 * millisecondsInDay)).toEqual([]);
 });

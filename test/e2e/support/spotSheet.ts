@@ -17,7 +17,7 @@ export async function waitForSheetForecast(page: Page): Promise<void> {
 }
 
 /** Playwright scrolls toward an element that is still off the screen, which displaces the sheet. */
-export async function waitForPeek(page: Page): Promise<void> {
+async function waitForPeek(page: Page): Promise<void> {
   await expect.poll(() => measureSheetFraction(page)).toBeGreaterThan(0.44);
 }
 
