@@ -1,3 +1,4 @@
+import { OPEN_METEO_BASE_URL } from '@/services/forecast/openMeteoClient';
 import type { AppDependencies, ObservableValue, TextFileStore } from '@/types/AppDependencies';
 import type { MapViewProps } from '@/types/MapViewProps';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -16,7 +17,6 @@ import { createLocationStandIn } from './createLocationStandIn';
 import { createLoggingFetch } from './createLoggingFetch';
 import type { HostDependencies } from './hostDependencies';
 
-const LIVE_WEATHER_BASE_URL = 'https://api.open-meteo.com';
 const EMPTY_CACHE_FILE: TextFileStore = { readText: async () => null, writeText: async () => {} };
 
 interface DevEnvironment {
@@ -67,7 +67,7 @@ export function createDevDependencies(environment: DevEnvironment): AppDependenc
     // PreviewShell provides the frame and the insets.
     SafeAreaProvider: Fragment,
     getWeatherBaseUrl: () => {
-      if (isLive) return LIVE_WEATHER_BASE_URL;
+      if (isLive) return OPEN_METEO_BASE_URL;
       const { weatherServerMode, clockOffsetMs } = controls.getState();
       const mode = weatherServerMode === 'live' ? 'offline' : weatherServerMode;
       return createWeatherBaseUrl(weatherServerOrigin, mode, clockOffsetMs);

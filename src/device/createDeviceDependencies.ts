@@ -4,6 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { v4 as createRandomUuid } from 'uuid';
 
+import { OPEN_METEO_BASE_URL } from '@/services/forecast/openMeteoClient';
 import type { AppDependencies } from '@/types/AppDependencies';
 
 import { interceptBackButton } from './backButton';
@@ -16,8 +17,6 @@ import { createLocationProvider } from './location';
 import { GoogleMapView } from './map/GoogleMapView';
 import { createNetworkStatus } from './networkStatus';
 import { pickFile, shareFile, shareText } from './sharing';
-
-const OPEN_METEO_BASE_URL = 'https://api.open-meteo.com';
 
 export function createDeviceDependencies(): AppDependencies {
   return {

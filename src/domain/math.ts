@@ -13,3 +13,8 @@ export function toRadians(degrees: number): number {
 export function toDegrees(radians: number): number {
   return (radians * 180) / Math.PI;
 }
+
+export function roundToDecimals(value: number, decimalCount: number): number {
+  // Adding 0 turns −0 into 0.
+  return Number(value.toFixed(decimalCount)) + 0;
+}

@@ -21,6 +21,9 @@ import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { TextSpan } from '../ui/TextSpan';
 
+/** Larger text would not fit the date and the light phase on one line. */
+const DATE_MAX_FONT_SCALE = 1.15;
+
 const PHASE_APPEARANCE: Record<LightPhase, { label: string; color: ColorName }> = {
   day: { label: 'Daylight', color: 'secondary' },
   golden: { label: 'Golden hour', color: 'warning' },
@@ -61,7 +64,7 @@ export function MapHeader(props: MapHeaderProps) {
           variant="label"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={DATE_MAX_FONT_SCALE}
         >
           {formatShortDate(getLocalDate(timeMs, zone))} ·{' '}
           <TextSpan variant="label" color={phase.color}>

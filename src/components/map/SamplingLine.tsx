@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useLocalePreferences } from '@/contexts/LocalePreferencesContext';
 import { getOldestFetchTimeMs } from '@/domain/forecast/freshness';
@@ -7,12 +6,10 @@ import { formatSpacing } from '@/domain/geo/formatSpacing';
 import type { ForecastGrid } from '@/domain/grid/forecastGrid';
 import { computeSampleSpacingKm } from '@/domain/grid/sampleSpacing';
 import { formatAge } from '@/domain/time/formatTime';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useNowMs } from '@/hooks/useNow';
 
 import { AppText } from '../ui/AppText';
-
-/** A narrower screen would wrap the line as the forecast ages, which moves the map. */
-const MIN_WIDTH_FOR_PREFIX = 375;
 
 interface SamplingLineProps {
   grid: ForecastGrid | null;
@@ -23,11 +20,12 @@ interface SamplingLineProps {
 export function SamplingLine({ grid, isLoading }: SamplingLineProps) {
   const { usesMiles } = useLocalePreferences();
   const nowMs = useNowMs();
-  const { width } = useSafeAreaFrame();
+  // On a narrow screen the prefix would wrap the line as the forecast ages, which moves the map.
+  const agePrefix = useIsNarrowScreen() ? '' : 'Updated ';
   const labels = grid
     ? [
         `Sampled about every ${formatSpacing(computeSampleSpacingKm(grid.layout), usesMiles)}`,
-        `${width < MIN_WIDTH_FOR_PREFIX ? '' : 'Updated '}${formatAge(nowMs - getOldestFetchTimeMs(grid.points))}`,
+        `${agePrefix}${formatAge(nowMs - getOldestFetchTimeMs(grid.points))}`,
       ]
     : [isLoading ? 'Loading the forecast…' : 'No forecast for this view'];
   return (

@@ -6,6 +6,7 @@ import {
   type SpotOutlook,
 } from '@/domain/savedSpots/spotOutlook';
 import type { SunEventKind } from '@/domain/solar/sunEvents';
+import { POLAR_MESSAGES } from '@/domain/spot/formatSpotTimes';
 import { isLowConfidence } from '@/domain/time/forecastWindow';
 import { formatUtcOffset, formatWeekdayAndTime } from '@/domain/time/formatTime';
 import type { PlaceZone } from '@/domain/time/placeZone';
@@ -15,7 +16,7 @@ import { describeMetric } from '../forecast/MetricBadge';
 
 export const BEST_LABELS: Record<Metric, string> = { fog: 'Best fog', high: 'Best sky' };
 
-const POLAR_LABELS = { polarDay: 'Sun does not set', polarNight: 'Sun does not rise' };
+const POLAR_LABELS = { polarDay: POLAR_MESSAGES.day, polarNight: POLAR_MESSAGES.night };
 
 export interface Caveats {
   cautions: Caution[];

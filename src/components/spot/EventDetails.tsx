@@ -4,12 +4,11 @@ import { useLocalePreferences } from '@/contexts/LocalePreferencesContext';
 import type { SunEvent } from '@/domain/solar/sunEvents';
 import type { Conditions } from '@/domain/spot/conditions';
 import { listWeatherDetails } from '@/domain/spot/weatherDetails';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { SUN_EVENT_APPEARANCE } from '../forecast/appearance';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 /** Two columns on a narrow screen. Otherwise three, of which the first has the longest label. */
 function getCellWidthClass(index: number, isNarrow: boolean): string {

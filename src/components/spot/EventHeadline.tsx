@@ -5,13 +5,12 @@ import { formatBearing } from '@/domain/spot/compass';
 import { formatLocalTime, getDayOffsetMark, type TimeFormat } from '@/domain/spot/formatSpotTimes';
 import { getApproximationMark, getClockTimeParts } from '@/domain/time/formatTime';
 import type { LocalDate } from '@/domain/time/localDate';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { SUN_EVENT_APPEARANCE } from '../forecast/appearance';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { TextSpan } from '../ui/TextSpan';
-
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface EventHeadlineProps {
   event: SunEvent;

@@ -7,6 +7,7 @@ import { explainEvent } from '@/domain/spot/conditions';
 import { type EventTiming, getEventTiming, isForecastable } from '@/domain/spot/eventTiming';
 import { assessEvent, type SpotReport } from '@/domain/spot/spotReport';
 import type { LocalDate } from '@/domain/time/localDate';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { LowConfidenceNote } from '../forecast/ForecastNote';
 import { AppText } from '../ui/AppText';
@@ -18,7 +19,6 @@ import { EventDetails } from './EventDetails';
 import { EventHeadline } from './EventHeadline';
 import { LightTimes } from './LightTimes';
 import { ReasonSkeleton } from './ReasonSkeleton';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 const TIMING_MESSAGES: Partial<Record<EventTiming, string>> = {
   passed: 'Already passed.',

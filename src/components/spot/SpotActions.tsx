@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import { listComingEvents } from '@/domain/spot/spotDays';
 import type { SpotReport } from '@/domain/spot/spotReport';
 import { isInsideWindow } from '@/domain/time/forecastWindow';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { ScreenProps } from '@/types/routes';
 
 import { SUN_EVENT_APPEARANCE } from '../forecast/appearance';
 import { Button } from '../ui/Button';
-
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface SpotActionsProps {
   report: SpotReport;

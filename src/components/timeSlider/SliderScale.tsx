@@ -6,6 +6,7 @@ import type { MetricSeries } from '@/domain/forecast/metricSeries';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { getPolarState } from '@/domain/solar/lightPhase';
 import { listSunEvents } from '@/domain/solar/sunEvents';
+import { POLAR_MESSAGES } from '@/domain/spot/formatSpotTimes';
 import { formatShortWeekday } from '@/domain/time/formatTime';
 import { listTimeTicks } from '@/domain/time/listTimeTicks';
 import type { PlaceZone } from '@/domain/time/placeZone';
@@ -20,7 +21,7 @@ import { getTrackX, TRACK_DURATION_MS } from './trackGeometry';
 
 export const EVENT_ROW_HEIGHT = 16;
 const LABEL_WIDTH = 64;
-const POLAR_LABELS = { none: '', day: 'Sun does not set', night: 'Sun does not rise' };
+const POLAR_LABELS = { none: '', ...POLAR_MESSAGES };
 
 function TrackLabel({ x, children }: PropsWithChildren<{ x: number }>) {
   return (

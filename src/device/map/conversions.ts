@@ -9,7 +9,7 @@ import {
   mercatorYToLatitude,
   MIN_ZOOM,
 } from '@/domain/geo/viewport';
-import { clamp } from '@/domain/math';
+import { clamp, roundToDecimals } from '@/domain/math';
 
 export function toLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: wrapLongitude(lon) };
@@ -44,6 +44,6 @@ export function toCamera(region: Region, regionWidth: number): Camera {
   return {
     center: { lat: mercatorYToLatitude((northY + southY) / 2), lon: wrapLongitude(longitude) },
     // The region is rounded to device pixels, which would turn zoom 8 into 7.999.
-    zoom: clamp(Number(zoom.toFixed(2)), MIN_ZOOM, MAX_ZOOM),
+    zoom: clamp(roundToDecimals(zoom, 2), MIN_ZOOM, MAX_ZOOM),
   };
 }

@@ -1,4 +1,4 @@
-import { toDegrees, toRadians } from '../math';
+import { roundToDecimals, toDegrees, toRadians } from '../math';
 
 export interface Coordinates {
   lat: number;
@@ -29,8 +29,7 @@ export function unwrapLongitude(lon: number, referenceLon: number): number {
 }
 
 export function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
-  // Adding 0 turns −0 into 0.
-  const roundDegrees = (degrees: number) => Number(degrees.toFixed(COORDINATE_DECIMALS)) + 0;
+  const roundDegrees = (degrees: number) => roundToDecimals(degrees, COORDINATE_DECIMALS);
   return { lat: roundDegrees(lat), lon: wrapLongitude(roundDegrees(wrapLongitude(lon))) };
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type Coordinates, getCoordinatesKey, wrapLongitude } from '../geo/coordinates';
+import { roundToDecimals } from '../math';
 import { lookUpZoneName } from '../time/resolveZone';
 
 export const MAX_SPOT_COUNT = 200;
@@ -28,18 +29,13 @@ export interface SpotDraft extends Coordinates {
   timezone: string | null;
 }
 
-function roundDegrees(degrees: number): number {
-  // Adding 0 turns −0 into 0.
-  return Number(degrees.toFixed(SPOT_COORDINATE_DECIMALS)) + 0;
-}
-
 export function createSavedSpot(draft: SpotDraft, id: string, nowMs: number): SavedSpot {
   const timestamp = new Date(nowMs).toISOString();
   return {
     id,
     name: draft.name,
-    lat: roundDegrees(draft.lat),
-    lon: roundDegrees(wrapLongitude(draft.lon)),
+    lat: roundToDecimals(draft.lat, SPOT_COORDINATE_DECIMALS),
+    lon: roundToDecimals(wrapLongitude(draft.lon), SPOT_COORDINATE_DECIMALS),
     timezone: draft.timezone ?? lookUpZoneName(draft),
     isTimezoneEstimated: draft.timezone === null,
     createdAt: timestamp,

@@ -1,9 +1,8 @@
 import type { WeatherValues } from '../forecast/forecastPoint';
+import { METERS_PER_FOOT, METERS_PER_MILE } from '../geo/units';
 
 import { computeDewPointSpreadC } from './reasons';
 
-const METERS_PER_MILE = 1609.344;
-const METERS_PER_FOOT = 0.3048;
 /** From this many kilometres or miles, a decimal adds nothing. */
 const WHOLE_DISTANCE_MIN = 10;
 

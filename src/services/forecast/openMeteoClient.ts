@@ -12,6 +12,7 @@ import { InvalidTimezoneError, RateLimitError, RequestFailedError } from './fore
 import { parseForecastResponse } from './parseForecastResponse';
 import { VARIABLE_DEFINITIONS } from './weatherVariables';
 
+export const OPEN_METEO_BASE_URL = 'https://api.open-meteo.com';
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const MAX_POINTS_PER_REQUEST = 49;
 
