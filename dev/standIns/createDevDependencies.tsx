@@ -32,11 +32,13 @@ export function createDevDependencies(environment: DevEnvironment): AppDependenc
   const { controls, host, previewOrigin, weatherServerOrigin, isLive } = environment;
   const cacheFile = isLive ? EMPTY_CACHE_FILE : host.cacheFile;
 
-  function observeControl<Value>(select: (state: Controls) => Value): ObservableValue<Value> {
+  function observeControl<Value>(selectValue: (state: Controls) => Value): ObservableValue<Value> {
     return {
-      getValue: () => select(controls.getState()),
+      getValue: () => selectValue(controls.getState()),
       subscribe: (listener) =>
-        controls.subscribe((state, previous) => select(state) !== select(previous) && listener()),
+        controls.subscribe(
+          (state, previous) => selectValue(state) !== selectValue(previous) && listener(),
+        ),
     };
   }
 

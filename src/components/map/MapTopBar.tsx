@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '../ui/IconButton';
 
-const DESTINATIONS = [
+const ROUTE_BUTTONS = [
   { route: 'Countries', icon: 'earth', label: 'Countries' },
   { route: 'SavedSpots', icon: 'bookmark-outline', label: 'Saved spots' },
   { route: 'About', icon: 'information-variant', label: 'About' },
@@ -11,7 +11,7 @@ const DESTINATIONS = [
 
 interface MapTopBarProps {
   top: number;
-  onNavigate: (route: (typeof DESTINATIONS)[number]['route']) => void;
+  onNavigate: (route: (typeof ROUTE_BUTTONS)[number]['route']) => void;
 }
 
 /** The header, passed as `children`, beside the buttons that open the other screens. */
@@ -24,7 +24,7 @@ export function MapTopBar({ top, onNavigate, children }: PropsWithChildren<MapTo
     >
       {children}
       <View pointerEvents="box-none" className="gap-2">
-        {DESTINATIONS.map(({ route, icon, label }) => (
+        {ROUTE_BUTTONS.map(({ route, icon, label }) => (
           <IconButton key={route} icon={icon} label={label} onPress={() => onNavigate(route)} />
         ))}
       </View>

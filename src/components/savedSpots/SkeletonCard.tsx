@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card } from '../ui/Card';
 import { Skeleton } from '../ui/Skeleton';
 
-/** Holds the place of a row or of the best spot's card. */
+/** The placeholder for a row or for the best spot's card. */
 export function SkeletonCard({ label }: { label: string }) {
   return (
     <Card accessible role="progressbar" aria-label={label} className="gap-3 p-4">

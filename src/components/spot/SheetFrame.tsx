@@ -14,7 +14,7 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps) {
   );
 }
 
-/** Also a button, for gloves and screen readers. Its touch target overlaps the title. */
+/** Also a button, for users who cannot drag. Its touch target overlaps the title. */
 export function SheetHandle() {
   const { animatedIndex, animatedPosition, snapToIndex } = useBottomSheet();
   const pressPositionRef = useRef<number | null>(null);

@@ -11,7 +11,7 @@ export interface ScreenRectangle {
   bottom: number;
 }
 
-/** A grid node that a photographer can see on the screen and stand on. */
+/** A grid node that is on land and on the screen. */
 export interface Candidate {
   point: ForecastPoint;
   row: number;
@@ -55,10 +55,10 @@ export function hasRoomForMarker(
 ): boolean {
   const left = x - CLEARANCE.x;
   const right = x + CLEARANCE.x;
-  const overlaps = (obstacle: ScreenRectangle) =>
+  const overlapsMarker = (obstacle: ScreenRectangle) =>
     right >= obstacle.left &&
     left <= obstacle.right &&
     y + CLEARANCE.y >= obstacle.top &&
     y - CLEARANCE.y <= obstacle.bottom;
-  return left >= 0 && right <= screenWidth && !obstacles.some(overlaps);
+  return left >= 0 && right <= screenWidth && !obstacles.some(overlapsMarker);
 }

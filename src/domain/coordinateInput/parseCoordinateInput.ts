@@ -28,7 +28,10 @@ const UNIT_SYMBOLS = ['°', "'", '"'];
 const GEO_URI_PATTERN = /^geo:\s*([^;?]*)(?:[^?]*\?(?:.*&)?q=([^&(]*))?/i;
 const GEO_PAIR_PATTERN = /^(-?\d+(?:\.\d+)?),[ +]?(-?\d+(?:\.\d+)?)(?:,-?[\d.]+)?[ +]?$/;
 
-const reject = (problem: CoordinateProblem): CoordinateInput => ({ status: 'invalid', problem });
+const createRejection = (problem: CoordinateProblem): CoordinateInput => ({
+  status: 'invalid',
+  problem,
+});
 const isLongitude = ({ hemisphere }: Angle) => hemisphere === 'E' || hemisphere === 'W';
 const hasBothOrNoHemispheres = ([first, second]: AnglePair) =>
   (first.hemisphere === '') === (second.hemisphere === '');
@@ -58,14 +61,14 @@ function formatAngle({ sign, parts, hemisphere }: Angle): string {
 }
 
 function parsePair(text: string): CoordinateInput {
-  if (text.length > MAX_INPUT_LENGTH) return reject('unreadable');
-  if (matchAngle(text)) return reject('incomplete');
+  if (text.length > MAX_INPUT_LENGTH) return createRejection('unreadable');
+  if (matchAngle(text)) return createRejection('incomplete');
   const splits = splitAngles(text);
   const [pair, otherPair] = splits.filter(hasBothOrNoHemispheres);
-  if (!pair) return reject(splits.length > 0 ? 'missingHemisphere' : 'unreadable');
-  if (otherPair) return reject('ambiguousSplit');
+  if (!pair) return createRejection(splits.length > 0 ? 'missingHemisphere' : 'unreadable');
+  if (otherPair) return createRejection('ambiguousSplit');
   const problem = findProblem(pair);
-  if (problem) return reject(problem);
+  if (problem) return createRejection(problem);
 
   // parse-dms skips text that it does not understand, so it only gets this validated form.
   const { lat, lon } = parseDms(pair.map(formatAngle).join(', '));
@@ -78,7 +81,7 @@ function parseGeoUri(path: string, query: string | undefined): CoordinateInput {
   const queryPair = GEO_PAIR_PATTERN.exec(query?.replace(/%2C/gi, ',').replace(/%20/g, ' ') ?? '');
   const isPlaceholder = query !== undefined && !/[1-9]/.test(path);
   const pair = queryPair ?? (isPlaceholder ? null : pathPair);
-  return pair ? parsePair(`${pair[1]};${pair[2]}`) : reject('geoUriWithoutCoordinates');
+  return pair ? parsePair(`${pair[1]};${pair[2]}`) : createRejection('geoUriWithoutCoordinates');
 }
 
 /** Returns null when `input` is not meant as coordinates: it has no digit, or it has a word. */

@@ -28,7 +28,7 @@ export function getLevel(value: number): Level {
   return value >= MEDIUM_LEVEL_MIN ? 'medium' : 'low';
 }
 
-/** Rain always applies. Wind and lower cloud apply only when there is something to lose. */
+/** Rain always applies. Wind and lower cloud apply only from `MEDIUM_LEVEL_MIN`. */
 export function findCaution(metric: Metric, value: number, weather: WeatherValues): Caution | null {
   if ((weather.precipitationMm ?? 0) >= RAIN_MIN_MM) return 'rain';
   if (value < MEDIUM_LEVEL_MIN) return null;

@@ -92,7 +92,7 @@ export function unprojectFromScreen(point: ScreenPoint, viewport: Viewport): Coo
   return { lat, lon: wrapLongitude(lon) };
 }
 
-/** The bounds of the whole map view, including the parts under panels. */
+/** The bounds of all of `viewport.size`, including the parts under `viewport.padding`. */
 export function getVisibleBounds(viewport: Viewport): BoundingBox {
   const { width, height } = viewport.size;
   const northWest = unprojectWithoutWrapping({ x: 0, y: 0 }, viewport);

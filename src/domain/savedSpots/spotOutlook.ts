@@ -88,7 +88,7 @@ export function findOtherBestEvent({ best, next }: SpotOutlook, metric: Metric):
   return next.kind === 'sunrise' && next.timeMs === ratedEvent.event.timeMs ? null : ratedEvent;
 }
 
-/** Not a field of the outlook: the first use of a zone is slow on Android, so only visible rows pay. */
+/** Not a field of the outlook: the first use of a zone is slow on Android, so only visible rows resolve one. */
 export function resolveSpotZone({ spot, point }: SpotOutlook): PlaceZone {
   if (point?.timezone) return resolveZone(spot, point, false);
   const { timezone: name, lon, isTimezoneEstimated: isApproximate } = spot;

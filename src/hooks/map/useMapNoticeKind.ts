@@ -8,7 +8,7 @@ import { useSettledTimeMs } from '../useSelectedTime';
 
 export type MapNoticeKind = 'problem' | 'hourNotCovered' | 'valuesMissing' | 'worldView';
 
-const WORLD_VIEW_MAX_ZOOM = 2.5;
+const ZOOM_HINT_MAX_ZOOM = 2.5;
 
 export function useMapNoticeKind(
   forecast: ForecastQuery<ForecastGrid | null>,
@@ -16,7 +16,7 @@ export function useMapNoticeKind(
   const { data: grid, problem, isLoading } = forecast;
   const timeMs = useSettledTimeMs();
   const metrics = listLayerMetrics(useUiState((state) => state.layer));
-  const isWorldView = useUiState((state) => state.camera.zoom < WORLD_VIEW_MAX_ZOOM);
+  const isWorldView = useUiState((state) => state.camera.zoom < ZOOM_HINT_MAX_ZOOM);
 
   // Any problem but being offline has an action or a countdown, which matters more.
   if (problem && problem.kind !== 'offline') return 'problem';

@@ -50,11 +50,11 @@ export function createBackoff({
     // Without the record, a relaunch costs one request, whose 429 begins the back-off again.
     storage.setItem(BACKOFF_KEY, record).catch(() => undefined);
     monotonicEndMs = performance.now() + remainingMs;
-    if (remainingMs > 0) intervalId = setInterval(poll, POLL_INTERVAL_MS);
+    if (remainingMs > 0) intervalId = setInterval(pollRemainingTime, POLL_INTERVAL_MS);
     store.setState(remainingMs > 0 ? resumeAtMs : null, true);
   }
 
-  function poll(): void {
+  function pollRemainingTime(): void {
     const resumeAtMs = store.getState();
     if (resumeAtMs === null || !isForeground.getValue()) return;
     const remainingMs = monotonicEndMs - performance.now();

@@ -48,7 +48,7 @@ export function createCachePersistence(
     }
   }
 
-  function flush(): void {
+  function flushCache(): void {
     clearTimeout(timeoutId);
     isWriteDue = false;
     lastWrite = lastWrite.then(writeIfDirty);
@@ -58,8 +58,8 @@ export function createCachePersistence(
     clearTimeout(timeoutId);
     isWriteDue = true;
     // Timers stop in the background, where a response can still arrive.
-    if (!isForeground.getValue()) flush();
-    else if (!isInteracting) timeoutId = setTimeout(flush, WRITE_DEBOUNCE_MS);
+    if (!isForeground.getValue()) flushCache();
+    else if (!isInteracting) timeoutId = setTimeout(flushCache, WRITE_DEBOUNCE_MS);
   }
 
   /** A change of LRU order alone is not worth a write, so it waits for the next one. */
@@ -84,12 +84,12 @@ export function createCachePersistence(
     start: () => {
       const unsubscribeCache = cache.store.subscribe(handleCacheChange);
       const unsubscribeForeground = isForeground.subscribe(() => {
-        if (!isForeground.getValue()) flush();
+        if (!isForeground.getValue()) flushCache();
       });
       return () => {
         unsubscribeCache();
         unsubscribeForeground();
-        flush();
+        flushCache();
       };
     },
   };

@@ -65,7 +65,7 @@ export function createRequestQueue(
     const timeoutId = setTimeout(() => {
       quotaTimeoutIds.delete(timeoutId);
       spentPointCount -= pointCount;
-      dispatch();
+      dispatchNextEntry();
     }, millisecondsInMinute);
     quotaTimeoutIds.add(timeoutId);
   }
@@ -85,7 +85,7 @@ export function createRequestQueue(
     }
     isSending = false;
     chargeQuota(request.pointCount);
-    dispatch();
+    dispatchNextEntry();
   }
 
   function findNextEntry(): QueueEntry | undefined {
@@ -93,7 +93,7 @@ export function createRequestQueue(
     return entries.find(({ priority }) => PRIORITY_RANKS[priority] === rank);
   }
 
-  function dispatch(): void {
+  function dispatchNextEntry(): void {
     dropEntries();
     const entry = findNextEntry();
     if (!entry || isSending || !isForeground.getValue()) return;
@@ -104,26 +104,26 @@ export function createRequestQueue(
       void sendEntry(entry, request);
     } else {
       entry.resolve();
-      dispatch();
+      dispatchNextEntry();
     }
   }
 
   function handleForegroundChange(): void {
     if (!isForeground.getValue()) wasSuspended = true;
-    dispatch();
+    dispatchNextEntry();
   }
 
   return {
     enqueue: (request) =>
       new Promise((resolve, reject) => {
         entries.push({ ...request, resolve, reject });
-        request.signal?.addEventListener('abort', dispatch);
+        request.signal?.addEventListener('abort', dispatchNextEntry);
         // Deferred, so that requests made together are sent by priority.
-        void Promise.resolve().then(dispatch);
+        void Promise.resolve().then(dispatchNextEntry);
       }),
     start: () => {
       const unsubscribeForeground = isForeground.subscribe(handleForegroundChange);
-      const unsubscribeOnline = isOnline.subscribe(dispatch);
+      const unsubscribeOnline = isOnline.subscribe(dispatchNextEntry);
       return () => {
         unsubscribeForeground();
         unsubscribeOnline();

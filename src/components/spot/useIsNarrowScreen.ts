@@ -1,8 +1,0 @@
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
-
-/** Under this width, the sheet's rows do not fit on one line. */
-const REGULAR_SCREEN_MIN_WIDTH = 375;
-
-export function useIsNarrowScreen(): boolean {
-  return useSafeAreaFrame().width < REGULAR_SCREEN_MIN_WIDTH;
-}
