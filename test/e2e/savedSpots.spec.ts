@@ -27,7 +27,7 @@ async function readStoredSpots(app: PreviewApp) {
   return JSON.parse(await app.readStorage(SAVED_SPOTS_KEY)).spots;
 }
 
-test('save, long-press to rename and swipe to delete each survive a relaunch', async ({
+test('acceptance check 9: save, long-press to rename and swipe to delete each survive a relaunch', async ({
   app,
   page,
 }) => {

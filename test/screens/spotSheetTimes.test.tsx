@@ -18,7 +18,7 @@ const listEvents = (scope) => listLabels(scope.queryAllByRole('img', { name: EVE
 const listBadges = (scope) => listLabels(scope.queryAllByRole('img', { name: BADGE_LABEL }));
 
 describe('dropping a pin', () => {
-  it('shows three days of London times with an azimuth and both badges for each event', async () => {
+  it('acceptance check 2: shows three days of London times with an azimuth and both badges for each event', async () => {
     await renderSheet();
     expect(getSheet().getByText('Europe/London · UTC+1')).toBeOnTheScreen();
     expect(listEvents(getDay('Tomorrow Tue 12 Oct'))).toEqual([
@@ -52,7 +52,7 @@ describe('dropping a pin', () => {
 });
 
 describe('local time', () => {
-  it('is that of Tokyo after picking Japan, although the device is at UTC−5', async () => {
+  it('acceptance check 3: is that of Tokyo after picking Japan, although the device is at UTC−5', async () => {
     await renderApp();
     expect(new Date().getTimezoneOffset()).toBe(300);
     await pressButton('Countries');
@@ -82,7 +82,7 @@ describe('local time', () => {
 });
 
 describe('solar times', () => {
-  it('match the almanac for London on 21 June, with sunrise at 49° NE', async () => {
+  it('acceptance check 4: match the almanac for London on 21 June, with sunrise at 49° NE', async () => {
     await renderSheet({ pin: { lat: 51.5, lon: -0.13 }, time: MIDSUMMER });
     // astronomy-engine gives 04:43:07 at 48.9° and 21:21:28 at 311.1°.
     expect(listEvents(getDay('Today Mon 21 Jun'))).toEqual([
@@ -135,7 +135,7 @@ describe('the forecast window', () => {
 describe('high latitudes', () => {
   const SVALBARD = { lat: 78, lon: 15.6 };
 
-  it('read "Sun does not set" with no badge at 78° N on 21 June', async () => {
+  it('acceptance check 10: read "Sun does not set" with no badge at 78° N on 21 June', async () => {
     await renderSheet({ pin: SVALBARD, time: MIDSUMMER });
     expect(getDay('Today Mon 21 Jun').getByText('Sun does not set')).toBeOnTheScreen();
     expect(listBadges(getDay('Today Mon 21 Jun'))).toEqual([]);

@@ -4,7 +4,7 @@ import { DRY_WEATHER, FOGGY_WEATHER } from '../../support/weatherSamples';
 
 const DAMP_INPUTS = { tempC: 10, dewC: 9.5, rh: 97, lowCloud: 80, visibilityM: 800 };
 
-test('10 °C, dew point 9.5 °C, 97% humidity, 80% low cloud and 800 m visibility score 87', () => {
+test('acceptance check 11: 10 °C, dew point 9.5 °C, 97% humidity, 80% low cloud and 800 m visibility score 87', () => {
   expect(computeFogScore(DAMP_INPUTS)).toBe(87);
 });
 

@@ -81,13 +81,13 @@ describe('refreshing', () => {
 });
 
 describe('offline', () => {
-  it('shows the banner and sends nothing when there is no cache', async () => {
+  it('acceptance check 8: shows the banner and sends nothing when there is no cache', async () => {
     const phone = await renderOffline();
     expect(screen.getByText('Offline — forecasts unavailable')).toBeOnTheScreen();
     expect(phone.weather.requests).toEqual([]);
   });
 
-  it('shows the last overlay and the stale chip after a relaunch', async () => {
+  it('acceptance check 7: shows the last overlay and the stale chip after a relaunch', async () => {
     const phone = await renderApp();
     const { bounds } = getOverlay();
     await setOnline(phone, false);

@@ -18,7 +18,7 @@ import {
 
 const RIDGE = createSpot('Ridge');
 
-test('saving, renaming and deleting update the list and survive a relaunch', async () => {
+test('acceptance check 9: saving, renaming and deleting update the list and survive a relaunch', async () => {
   const phone = await renderApp();
   async function expectRowsAcrossRelaunch(expectedNames: string[]) {
     expect(listRowNames()).toEqual(expectedNames);

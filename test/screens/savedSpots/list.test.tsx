@@ -29,7 +29,7 @@ function getRefreshControlProps() {
   return screen.getByTestId('saved-spot-list').props.refreshControl.props;
 }
 
-test('a fresh install shows the empty-state message and lists no spots', async () => {
+test('acceptance check 1: a fresh install shows the empty-state message and lists no spots', async () => {
   await renderSavedScreen(createFakePhone());
   expect(screen.getByText('No saved spots yet — tap the map to drop a pin.')).toBeOnTheScreen();
   expect(listRowNames()).toEqual([]);
