@@ -4,11 +4,11 @@ import { DESTINATIONS } from '@/domain/destinations/destination';
 
 import { createFakePhone } from '../support/createFakePhone';
 import { DESTINATION_ZONES } from '../support/destinationZones';
+import { LAKE_DISTRICT } from '../support/locations';
 import { getHeader } from '../support/mapScreen';
 import {
   advanceTime,
   getMapProps,
-  LAKE_DISTRICT,
   moveMap,
   pressButton,
   renderApp,

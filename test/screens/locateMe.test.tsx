@@ -1,13 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakePhone } from '../support/createFakePhone';
-import {
-  advanceTime,
-  getMapProps,
-  LAKE_DISTRICT,
-  pressButton,
-  renderApp,
-} from '../support/renderApp';
+import { LAKE_DISTRICT } from '../support/locations';
+import { advanceTime, getMapProps, pressButton, renderApp } from '../support/renderApp';
 
 const DENIED_MESSAGE = /You can still pan the map by hand/;
 

@@ -1,14 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePhone } from '../support/createFakePhone';
+import { LAKE_DISTRICT } from '../support/locations';
 import { getHeader, getSlider } from '../support/mapScreen';
-import {
-  advanceTime,
-  getMapProps,
-  LAKE_DISTRICT,
-  pressBackButton,
-  pressButton,
-} from '../support/renderApp';
+import { advanceTime, getMapProps, pressBackButton, pressButton } from '../support/renderApp';
 import { getSelectedHour, getSheet, openEventDetails, renderSheet } from '../support/spotSheet';
 
 const rejectRequest = () => Promise.reject(new Error('No activity found'));

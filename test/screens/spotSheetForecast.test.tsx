@@ -1,9 +1,10 @@
 import { act, fireEvent } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { createFakePhone } from '../support/createFakePhone';
+import { LAKE_DISTRICT } from '../support/locations';
 import { listBestPlaceMarkers, selectLayer } from '../support/mapScreen';
 import {
-  LAKE_DISTRICT,
   pressButton,
   relaunchApp,
   renderApp,
@@ -22,7 +23,6 @@ import {
 import { DRY_WEATHER, FOGGY_WEATHER } from '../support/weatherSamples';
 
 const TOMORROW = 'Tomorrow Tue 12 Oct';
-const HOUR_MS = 3_600_000;
 
 const listBadges = (scope) => listLabels(scope.getAllByRole('img', { name: /^(Fog|High cloud) / }));
 const renderWithWeather = (weather) =>
@@ -129,13 +129,13 @@ describe('without a connection', () => {
   });
 
   it('the sheet shows the last values and their age after a relaunch', async () => {
-    await relaunchOffline(8 * HOUR_MS);
+    await relaunchOffline(8 * millisecondsInHour);
     expect(listBadges(getSelectedHour())[0]).toBe('Fog 87%');
     expect(getSelectedHour().getByText('Stale since Mon 22:04')).toBeOnTheScreen();
   });
 
   it('an event that the last forecast does not reach says so', async () => {
-    await relaunchOffline(24 * HOUR_MS);
+    await relaunchOffline(24 * millisecondsInHour);
     expect(getDay('Friday 15 Oct').getAllByText('No forecast for this time.')).toHaveLength(2);
   });
 });

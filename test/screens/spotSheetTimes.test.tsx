@@ -1,7 +1,7 @@
 import { createFakePhone } from '../support/createFakePhone';
+import { LAKE_DISTRICT } from '../support/locations';
 import {
   advanceTime,
-  LAKE_DISTRICT,
   pressButton,
   renderApp,
   tapMap,

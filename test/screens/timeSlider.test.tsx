@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { LAKE_DISTRICT } from '../support/locations';
 import { dragSliderThrough, getHeader, getHeatmapUri, getSlider } from '../support/mapScreen';
-import { advanceTime, LAKE_DISTRICT, pressButton, renderApp, tapMap } from '../support/renderApp';
+import { advanceTime, pressButton, renderApp, tapMap } from '../support/renderApp';
 import { getSelectedHour } from '../support/spotSheet';
-
-const HOUR_MS = 3_600_000;
 
 describe('acceptance check 6: dragging to +40 h', () => {
   it('re-colours the overlay with no request', async () => {
@@ -88,7 +88,7 @@ it('returns to the current hour from the Now chip', async () => {
 it('keeps the selected instant when the window advances', async () => {
   await renderApp();
   await dragSliderThrough(0, 10);
-  jest.setSystemTime(Date.now() + 2 * HOUR_MS);
+  jest.setSystemTime(Date.now() + 2 * millisecondsInHour);
   await advanceTime(2000);
   expect(getSlider()).toHaveAccessibilityValue({ now: 8, text: 'Tue 07:00' });
 });
@@ -96,7 +96,7 @@ it('keeps the selected instant when the window advances', async () => {
 it('moves to the current hour when the selected instant has passed', async () => {
   await renderApp();
   await dragSliderThrough(0, 1);
-  jest.setSystemTime(Date.now() + 3 * HOUR_MS);
+  jest.setSystemTime(Date.now() + 3 * millisecondsInHour);
   await advanceTime(2000);
   expect(getSlider()).toHaveAccessibilityValue({ now: 0, text: 'Tue 00:00' });
 });

@@ -8,7 +8,7 @@ import { createForecastCache } from '@/services/forecast/forecastCache';
 import {
   createCachedGrid,
   createCachedPoint,
-  createSpots,
+  createSpotCoordinates,
   createView,
   NOW_MS,
 } from '../support/cachedForecasts';
@@ -16,8 +16,8 @@ import {
 const GRIDS = Array.from({ length: 40 }, (_, index) =>
   createCachedGrid(createView({ lat: 10, lon: 4 * index })),
 );
-const SAVED_POINTS = createSpots(30, 46).map((spot) => createCachedPoint(spot));
-const OTHER_POINTS = createSpots(80, 47).map((spot) => createCachedPoint(spot));
+const SAVED_POINTS = createSpotCoordinates(30, 46).map((spot) => createCachedPoint(spot));
+const OTHER_POINTS = createSpotCoordinates(80, 47).map((spot) => createCachedPoint(spot));
 
 function createCache(savedSpots = []) {
   const cache = createForecastCache({ getTimeMs: () => NOW_MS });

@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { INCOMPLETE_POINT_LIFETIME_MS } from '@/domain/forecast/isReusable';
 
-import { createSpots, createView } from '../support/cachedForecasts';
+import { createSpotCoordinates, createView } from '../support/cachedForecasts';
 import { completeLoad, createForecastHarness } from '../support/createForecastHarness';
 
 const HOME = { lat: 54.5, lon: -3 };
@@ -90,13 +90,13 @@ it('sends a pin with three decimals and a wrapped longitude', async () => {
 describe('saved spots', () => {
   it('load in batches of at most 49', async () => {
     const { service, listPointCounts } = createForecastHarness();
-    await completeLoad(service.loadSpots(createSpots(200)));
+    await completeLoad(service.loadSpots(createSpotCoordinates(200)));
     expect(listPointCounts()).toEqual([49, 49, 49, 49, 4]);
   });
 
   it('skip duplicates and fresh points', async () => {
     const { service, listPointCounts } = createForecastHarness();
-    const spots = createSpots(3);
+    const spots = createSpotCoordinates(3);
     await completeLoad(service.loadPin(spots[0]));
     await completeLoad(service.loadSpots([...spots, ...spots]));
     expect(listPointCounts()).toEqual([1, 2]);
@@ -104,7 +104,7 @@ describe('saved spots', () => {
 
   it('load again after they are invalidated', async () => {
     const { service, listPointCounts } = createForecastHarness();
-    const spots = createSpots(3);
+    const spots = createSpotCoordinates(3);
     await completeLoad(service.loadSpots(spots));
     service.cache.invalidateSpots(spots);
     await completeLoad(service.loadSpots(spots));

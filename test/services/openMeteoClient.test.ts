@@ -9,9 +9,9 @@ import { fetchPoints, REQUEST_TIMEOUT_MS } from '@/services/forecast/openMeteoCl
 import { createWeatherBaseUrl } from '../../dev/weatherServer/modes';
 import { startWeatherServer } from '../../dev/weatherServer/startWeatherServer';
 import { NOW_MS } from '../support/cachedForecasts';
+import { TOKYO } from '../support/locations';
 
 const KESWICK = { lat: 54.601, lon: -3.135 };
-const TOKYO = { lat: 35.68, lon: 139.69 };
 const FIRST_HOUR_MS = Date.parse('2027-10-11T19:00:00Z');
 
 let server;

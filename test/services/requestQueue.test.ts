@@ -2,7 +2,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { REQUEST_TIMEOUT_MS } from '@/services/forecast/openMeteoClient';
 
-import { createSpots, createView } from '../support/cachedForecasts';
+import { createSpotCoordinates, createView } from '../support/cachedForecasts';
 import { completeLoad, createForecastHarness } from '../support/createForecastHarness';
 
 const PIN = { lat: 54.6, lon: -3.1 };
@@ -18,7 +18,7 @@ async function loadDistinctGrids(service, gridCount) {
 it('sends pin, centre, grid and saved spots in that order', async () => {
   const { service, weather } = createForecastHarness();
   const center = { lat: 35.68, lon: 139.69 };
-  void service.loadSpots(createSpots(3));
+  void service.loadSpots(createSpotCoordinates(3));
   void service.loadGrid(VIEW);
   void service.loadCenter(center);
   await completeLoad(service.loadPin(PIN));

@@ -34,6 +34,6 @@ export function createCachedGrid({ layout }: GridView, fetchedAtMs = NOW_MS) {
 }
 
 /** Distinct coordinates in the Alps. */
-export function createSpots(count: number, lat = 46): Coordinates[] {
+export function createSpotCoordinates(count: number, lat = 46): Coordinates[] {
   return Array.from({ length: count }, (_, index) => ({ lat, lon: (8000 + index) / 1000 }));
 }

@@ -1,7 +1,8 @@
 import { act } from '@testing-library/react-native';
 
 import type { FakePhone } from './createFakePhone';
-import { getMapProps, LAKE_DISTRICT, moveMap, waitForForecasts } from './renderApp';
+import { LAKE_DISTRICT } from './locations';
+import { getMapProps, moveMap, waitForForecasts } from './renderApp';
 
 /** 300 km south of `LAKE_DISTRICT`, in the same zone. At zoom 8 it needs a new grid. */
 export const COTSWOLDS = { lat: LAKE_DISTRICT.lat - 2.7, lon: -2 };

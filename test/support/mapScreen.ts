@@ -3,7 +3,8 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { SCREEN_FRAME } from './createFakePhone';
-import { advanceTime, getMapProps } from './renderApp';
+import { getOverlay } from './forecastRequests';
+import { advanceTime } from './renderApp';
 
 const TRACK_START_X = 16;
 /** The screen less the panel's margin, its border and the track's inset, on both sides. */
@@ -11,7 +12,7 @@ const TRACK_WIDTH = SCREEN_FRAME.width - 2 * (8 + 1 + TRACK_START_X);
 
 export const getHeader = () => within(screen.getByTestId('map-header'));
 export const getSlider = () => screen.getByRole('adjustable', { name: 'Forecast time' });
-export const getHeatmapUri = () => getMapProps().overlays[0]?.imageUri;
+export const getHeatmapUri = () => getOverlay()?.imageUri;
 export const listBestPlaceMarkers = () =>
   screen.queryAllByRole('button', { name: /^Best in view/ });
 

@@ -7,10 +7,10 @@ import type { MapViewProps } from '@/types/MapViewProps';
 
 import { createFakePhone, type FakePhone } from './createFakePhone';
 import { FakeMapView } from './FakeMapView';
+import { LAKE_DISTRICT } from './locations';
 
 /** 21:04 in London. */
 const DEFAULT_TIME = '2027-10-11T20:04:00Z';
-export const LAKE_DISTRICT = { lat: 54.45, lon: -3.05 };
 
 const TIMER_STEP_MS = 100;
 const MAX_TIMER_STEP_COUNT = 30;

@@ -4,7 +4,8 @@ import type { WeatherValues } from '@/domain/forecast/forecastPoint';
 import type { Coordinates } from '@/domain/geo/coordinates';
 
 import { createFakePhone } from './createFakePhone';
-import { LAKE_DISTRICT, renderApp, tapMap, waitForForecasts } from './renderApp';
+import { LAKE_DISTRICT } from './locations';
+import { renderApp, tapMap, waitForForecasts } from './renderApp';
 
 const API_VARIABLES: Record<keyof WeatherValues, string> = {
   lowCloud: 'cloud_cover_low',

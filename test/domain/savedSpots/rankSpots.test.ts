@@ -10,6 +10,7 @@ import {
 } from '@/domain/savedSpots/spotOutlook';
 
 import { createSpot } from '../../support/savedSpots';
+import { createPointFromHours, DRY_WEATHER } from '../../support/weatherSamples';
 
 /** In the Lake District, sunrise is then at about 06:30 UTC and sunset at about 17:20 UTC. */
 const NOW_MS = Date.parse('2027-10-11T20:00:00Z');
@@ -17,17 +18,6 @@ const FIRST_SUNRISE = '2027-10-12T06';
 const FIRST_SUNSET = '2027-10-12T17';
 const SECOND_SUNRISE = '2027-10-13T06';
 
-const DRY: WeatherValues = {
-  tempC: 15,
-  dewC: 5,
-  rh: 50,
-  lowCloud: 0,
-  midCloud: 0,
-  highCloud: 0,
-  visibilityM: 20_000,
-  windKmh: 3,
-  precipitationMm: 0,
-};
 /** Scores 80. */
 const FOG = { dewC: 15, rh: 100, visibilityM: 500 };
 /** Scores 60. */
@@ -37,15 +27,12 @@ const MIST = { dewC: 15, rh: 100 };
 type WeatherByHour = Record<string, Partial<WeatherValues>>;
 
 function createPoint(weatherByHour: WeatherByHour) {
-  const hours = Array.from({ length: 75 }, () => DRY);
+  const hours = Array.from({ length: 75 }, () => DRY_WEATHER);
   for (const [hour, weather] of Object.entries(weatherByHour)) {
     const index = (Date.parse(`${hour}:00Z`) - NOW_MS) / millisecondsInHour;
-    hours.fill({ ...DRY, ...weather }, index, index + 2);
+    hours.fill({ ...DRY_WEATHER, ...weather }, index, index + 2);
   }
-  const columns = Object.fromEntries(
-    Object.keys(DRY).map((variable) => [variable, hours.map((hour) => hour[variable])]),
-  );
-  return { timezone: 'Europe/London', fetchedAtMs: NOW_MS, firstHourMs: NOW_MS, columns };
+  return createPointFromHours(new Date(NOW_MS).toISOString(), hours);
 }
 
 /** The spots are saved in the order given. Null is a spot with no forecast. */

@@ -5,13 +5,12 @@ import { formatClockTime } from '@/domain/time/formatTime';
 import { addDays, getLocalDate } from '@/domain/time/localDate';
 
 import { createZone } from '../../support/createZone';
+import { REYKJAVIK, SVALBARD } from '../../support/locations';
 import { computeReferencePosition, findReferenceEventMs } from '../../support/solarReference';
 
 const PROPERTY_OPTIONS = { seed: 20270621, numRuns: 300 };
 const LONDON = { lat: 51.5, lon: -0.13 };
-const REYKJAVIK = { lat: 64.15, lon: -21.94 };
 const TROMSO = { lat: 69.65, lon: 18.96 };
-const SVALBARD = { lat: 78.22, lon: 15.65 };
 
 const dates = fc.integer({ min: 0, max: 3650 }).map((offset) => addDays('2025-01-01', offset));
 const createCoordinatesArbitrary = (maxLat: number) =>

@@ -2,9 +2,8 @@ import * as fc from 'fast-check';
 
 import { getLightPhase, getPolarState, listLightBands } from '@/domain/solar/lightPhase';
 
-const LAKE_DISTRICT = { lat: 54.45, lon: -3.05 };
-const REYKJAVIK = { lat: 64.15, lon: -21.94 };
-const SVALBARD = { lat: 78.22, lon: 15.65 };
+import { LAKE_DISTRICT, REYKJAVIK, SVALBARD } from '../../support/locations';
+
 const WINDOW_MS = 72 * 3_600_000;
 
 const listPhases = (coordinates, start: string, end: string) =>

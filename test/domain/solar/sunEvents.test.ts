@@ -2,10 +2,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { listSunEvents } from '@/domain/solar/sunEvents';
 
+import { SVALBARD, TOKYO } from '../../support/locations';
 import { findReferenceEventMs } from '../../support/solarReference';
 
-const TOKYO = { lat: 35.68, lon: 139.69 };
-const SVALBARD = { lat: 78.22, lon: 15.65 };
 const START_MS = Date.parse('2027-10-11T12:00Z');
 const END_MS = Date.parse('2027-10-14T12:00Z');
 

@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { SAVED_SPOTS_KEY } from '@/services/savedSpots/spotDocument';
 
 import { createSpots, formatSpotDocument } from '../../support/savedSpots';
 import { expect, LAKE_DISTRICT, test } from '../support/fixtures';
+import { clickButton } from '../support/savedSpots';
 import { expandSheet, getSheet, waitForSheetForecast } from '../support/spotSheet';
 
 const LONGEST_NAME = 'Loughrigg Fell, above the Grasmere shore';
@@ -19,9 +18,6 @@ const EXPANDED_SCENARIOS = {
   '12-hour-miles': { lat: -29.4, lon: -66.9, zoom: 8, uses24HourClock: false, usesMiles: true },
   'missing-values': { ...LAKE_DISTRICT, weatherServerMode: 'nullColumns' },
 } as const;
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 for (const [name, parameters] of Object.entries(EXPANDED_SCENARIOS)) {
   test(`spot sheet: ${name}`, async ({ app, page }) => {
@@ -95,16 +91,16 @@ test('spot sheet: saving', async ({ app, page }) => {
   await app.open(LAKE_DISTRICT);
   await app.tapMap();
   await waitForSheetForecast(page);
-  await pressButton(page, 'Save spot');
+  await clickButton(page, 'Save spot');
   await app.takeScreenshot('spot-name-dialog');
   const nameField = page.getByRole('textbox', { name: 'Name' });
   await nameField.fill(' ');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await app.takeScreenshot('spot-name-empty');
   await nameField.fill(`${LONGEST_NAME} path`);
   await app.takeScreenshot('spot-name-too-long');
   await nameField.fill(LONGEST_NAME);
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page.getByRole('heading', { name: LONGEST_NAME })).toBeVisible();
   await app.takeScreenshot('spot-saved');
 });
@@ -114,6 +110,6 @@ test('spot sheet: 200-spot limit', async ({ app, page }) => {
   await app.open({ lat: 46.54, lon: 11.62, zoom: 8 });
   await app.tapMap();
   await waitForSheetForecast(page);
-  await pressButton(page, 'Save spot');
+  await clickButton(page, 'Save spot');
   await app.takeScreenshot('spot-limit');
 });

@@ -1,7 +1,8 @@
 import { createFakePhone } from '../../support/createFakePhone';
 import { moveMapAndWait } from '../../support/forecastRequests';
+import { LAKE_DISTRICT } from '../../support/locations';
 import { getHeader } from '../../support/mapScreen';
-import { LAKE_DISTRICT, moveMap, relaunchApp, renderApp } from '../../support/renderApp';
+import { moveMap, relaunchApp, renderApp } from '../../support/renderApp';
 
 const PORTO = { lat: 41.15, lon: -8.61 };
 

@@ -6,7 +6,8 @@ import {
   listGridRequests,
   moveMapAndWait,
 } from '../../support/forecastRequests';
-import { advanceTime, LAKE_DISTRICT, moveMap, renderApp } from '../../support/renderApp';
+import { LAKE_DISTRICT } from '../../support/locations';
+import { advanceTime, moveMap, renderApp } from '../../support/renderApp';
 
 const CAIRNGORMS = { lat: 57.1, lon: -3.7 };
 

@@ -10,10 +10,10 @@ import {
   setForeground,
   setOnline,
 } from '../../support/forecastRequests';
+import { LAKE_DISTRICT } from '../../support/locations';
 import { dragSliderThrough } from '../../support/mapScreen';
 import {
   advanceTime,
-  LAKE_DISTRICT,
   moveMap,
   relaunchApp,
   renderApp,

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, KeyboardAvoidingView, Platform } from 'react-native';
 
 import { type FakePhone, SCREEN_FRAME } from '../../support/createFakePhone';
+import { LAKE_DISTRICT } from '../../support/locations';
 import {
-  LAKE_DISTRICT,
   pressBackButton,
   pressButton,
   renderApp,
