@@ -44,7 +44,7 @@ export function ToastHost() {
           accessible={false}
           onPress={dismissToast}
           className="rounded-card"
-          style={{ boxShadow: `0 8px 24px ${colors.background}` }}
+          style={{ boxShadow: `0 4px 12px ${colors.scrim}` }}
         >
           <Banner
             icon={TONE_ICONS[tone]}

@@ -1,35 +1,53 @@
 import { useCallback } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { useShowToast } from '@/contexts/toastStore';
+import { type Toast, useToastStore } from '@/contexts/toastStore';
 import type { SavedSpot } from '@/domain/savedSpots/savedSpot';
 import type { DeletedSpot } from '@/services/savedSpots/createSavedSpotRepository';
 
 import { describeFailure } from './failureMessages';
 
-/** Returns a function that deletes a spot and offers Undo. A failure is shown as a toast. */
+/** The spots that each toast's Undo restores, newest deletion first. */
+const deletionsByToast = new WeakMap<Toast, DeletedSpot[]>();
+
+/**
+ * Returns a function that deletes a spot and offers Undo. Deletions made while that toast shows
+ * join its Undo. A failure is shown as a toast.
+ */
 export function useDeleteSpot(): (spot: SavedSpot) => Promise<void> {
   const { savedSpots } = useServices();
-  const showToast = useShowToast();
+  const toastStore = useToastStore();
 
   return useCallback(
     async ({ id, name }) => {
-      function restoreSpot(deletedSpot: DeletedSpot) {
-        savedSpots.restoreSpot(deletedSpot).catch((error: unknown) => {
-          // The toast holds the only copy of the record, so it offers the restore again.
-          const action = { label: 'Retry', onPress: () => restoreSpot(deletedSpot) };
+      const { showToast } = toastStore.getState();
+
+      async function restoreSpots(newestFirst: DeletedSpot[]) {
+        try {
+          for (const deletedSpot of newestFirst) await savedSpots.restoreSpot(deletedSpot);
+        } catch (error) {
+          // The toast holds the only copy of the records, so it offers the restore again.
+          const action = { label: 'Retry', onPress: () => restoreSpots(newestFirst) };
           showToast({ tone: 'error', message: describeFailure(error), action });
-        });
+        }
       }
 
       try {
         const deletedSpot = await savedSpots.deleteSpot(id);
-        const action = { label: 'Undo', onPress: () => restoreSpot(deletedSpot) };
-        showToast({ tone: 'info', message: `Deleted “${name}”`, action });
+        const shownToast = toastStore.getState().toast;
+        const earlier = (shownToast && deletionsByToast.get(shownToast)) ?? [];
+        const newestFirst = [deletedSpot, ...earlier];
+        const toast: Toast = {
+          tone: 'info',
+          message: earlier.length > 0 ? `Deleted ${newestFirst.length} spots` : `Deleted “${name}”`,
+          action: { label: 'Undo', onPress: () => restoreSpots(newestFirst) },
+        };
+        deletionsByToast.set(toast, newestFirst);
+        showToast(toast);
       } catch (error) {
         showToast({ tone: 'error', message: describeFailure(error) });
       }
     },
-    [savedSpots, showToast],
+    [savedSpots, toastStore],
   );
 }

@@ -51,6 +51,15 @@ test('Undo restores a deleted spot', async () => {
   expect(readStoredSpots(phone)).toEqual([RIDGE]);
 });
 
+test('Undo restores every spot deleted while its toast showed', async () => {
+  const spots = [RIDGE, createSpot('Tarn'), createSpot('Fell')];
+  const phone = await renderSavedScreen(createPhoneWithSpots(spots));
+  await runRowAction('Ridge', 'delete');
+  await runRowAction('Fell', 'delete');
+  await pressButton('Undo');
+  expect(readStoredSpots(phone)).toEqual(spots);
+});
+
 test('tapping the toast dismisses it without undoing', async () => {
   const phone = await renderSavedScreen(createPhoneWithSpots([RIDGE]));
   await runRowAction('Ridge', 'delete');
