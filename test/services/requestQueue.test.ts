@@ -108,6 +108,15 @@ describe('pacing', () => {
     expect(weather.requests.slice(12)).toMatchObject([{ points: [PIN] }]);
   });
 
+  it('is not reset by a relaunch', async () => {
+    const { service, weather, relaunchService } = createForecastHarness();
+    await loadDistinctGrids(service, 12);
+    await jest.advanceTimersByTimeAsync(5000);
+    void (await relaunchService()).loadGrid(VIEW);
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(weather.requests).toHaveLength(12);
+  });
+
   it('is not reset by a jump of the clock', async () => {
     const { service, weather } = createForecastHarness();
     await loadDistinctGrids(service, 12);

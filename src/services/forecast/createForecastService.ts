@@ -8,7 +8,12 @@ import type { AppDependencies, ObservableValue, Unsubscribe } from '@/types/AppD
 import { createBackoff } from './backoff';
 import { createCachePersistence } from './cachePersistence';
 import { collectZoneEvidence } from './centerZone';
-import { createForecastCache, type ForecastCache, isSpotFresh } from './forecastCache';
+import {
+  countRecentPoints,
+  createForecastCache,
+  type ForecastCache,
+  isSpotFresh,
+} from './forecastCache';
 import { InvalidTimezoneError } from './forecastErrors';
 import {
   type ClientDependencies,
@@ -55,7 +60,10 @@ export function createForecastService(dependencies: ForecastDependencies): Forec
   let restoration: Promise<unknown> | undefined;
 
   function restoreOnce(): Promise<unknown> {
-    restoration ??= Promise.all([backoff.restore(), persistence.restore()]);
+    restoration ??= Promise.all([backoff.restore(), persistence.restore()]).then(() =>
+      // The service still counts what the previous launch fetched in the last minute.
+      queue.chargeQuota(countRecentPoints(cache.store.getState(), clock.getTimeMs())),
+    );
     return restoration;
   }
 

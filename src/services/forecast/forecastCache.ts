@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isExpired } from '@/domain/forecast/forecastHours';
@@ -50,6 +51,17 @@ export function indexPoints(points: readonly ForecastPoint[]): Map<string, Forec
 export function isSpotFresh(state: CacheState, key: string, nowMs: number): boolean {
   const point = state.spotPoints.get(key);
   return !!point && isReusable(point, nowMs) && !state.invalidatedPoints.has(point);
+}
+
+/** The distinct points that were fetched within a minute of `nowMs`. */
+export function countRecentPoints(
+  { grids, spotPoints }: PersistedForecasts,
+  nowMs: number,
+): number {
+  const points = new Set([...grids.flatMap((grid) => grid.points), ...spotPoints.values()]);
+  return [...points].filter(
+    ({ fetchedAtMs }) => Math.abs(nowMs - fetchedAtMs) < millisecondsInMinute,
+  ).length;
 }
 
 function prependPoints(points: readonly ForecastPoint[], previous: PointMap): PointMap {

@@ -31,6 +31,8 @@ interface QueueEntry extends QueuedRequest {
 export interface RequestQueue {
   /** Waits in the background and for quota. Rejects at once when offline or backing off. */
   enqueue: (request: QueuedRequest) => Promise<void>;
+  /** Counts `pointCount` against the quota for the next minute. */
+  chargeQuota: (pointCount: number) => void;
   start: () => Unsubscribe;
 }
 
@@ -121,6 +123,7 @@ export function createRequestQueue(
         // Deferred, so that requests made together are sent by priority.
         void Promise.resolve().then(dispatchNextEntry);
       }),
+    chargeQuota,
     start: () => {
       const unsubscribeForeground = isForeground.subscribe(handleForegroundChange);
       const unsubscribeOnline = isOnline.subscribe(dispatchNextEntry);
