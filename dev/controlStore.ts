@@ -17,6 +17,8 @@ export interface Controls extends Omit<LaunchParameters, LaunchOnlyParameter> {
   /** Simulated time minus real time. */
   clockOffsetMs: number;
   isForeground: boolean;
+  /** Changing it restarts the app. */
+  launchIndex: number;
   requests: LoggedRequest[];
   /** URLs that the app opened and text that it shared, oldest first. */
   externalActions: string[];
@@ -34,6 +36,7 @@ export function createControlStore(parameters: LaunchParameters): ControlStore {
     ...controls,
     clockOffsetMs: clockTime ? Date.parse(clockTime) - Date.now() : 0,
     isForeground: true,
+    launchIndex: 0,
     requests: [],
     externalActions: [],
   }));

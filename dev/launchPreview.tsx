@@ -57,7 +57,8 @@ export async function launchPreview(host: HostDependencies): Promise<ReactElemen
 
   function SelectedApp() {
     const isLive = useStore(controls, (state) => state.weatherServerMode === 'live');
-    return isLive ? <LiveApp /> : <SampleApp />;
+    const launchIndex = useStore(controls, (state) => state.launchIndex);
+    return isLive ? <LiveApp key={launchIndex} /> : <SampleApp key={launchIndex} />;
   }
 
   return (

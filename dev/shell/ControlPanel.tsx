@@ -1,4 +1,6 @@
 import { AppText } from '@/components/ui/AppText';
+import { BACKOFF_KEY } from '@/services/forecast/backoff';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -58,6 +60,11 @@ export function ControlPanel({ controls, height }: { controls: ControlStore; hei
     controls.setState({ isForeground: true });
   }
 
+  async function endBackoff() {
+    await AsyncStorage.removeItem(BACKOFF_KEY);
+    controls.setState({ weatherServerMode: 'ok', launchIndex: state.launchIndex + 1 });
+  }
+
   return (
     <ScrollView style={[styles.panel, { height }]} contentContainerStyle={styles.content}>
       <View>
@@ -72,6 +79,12 @@ export function ControlPanel({ controls, height }: { controls: ControlStore; hei
         options={SERVER_MODES}
         selected={state.weatherServerMode}
         onSelect={(weatherServerMode) => controls.setState({ weatherServerMode })}
+      />
+      <ChoiceGroup
+        title="After a 429"
+        options={['end the back-off']}
+        selected={undefined}
+        onSelect={endBackoff}
       />
       <ChoiceGroup
         title={`Clock: ${clockOffsetHours} h from real time`}

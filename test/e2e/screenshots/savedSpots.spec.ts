@@ -14,6 +14,7 @@ import {
   importFile,
   submitName,
 } from '../support/savedSpots';
+import { waitForSheetForecast } from '../support/spotSheet';
 
 const SPOTS = [
   createSpot('Loughrigg Fell', { lat: 54.437, lon: -3.008 }),
@@ -178,6 +179,7 @@ test('saved: an invalid record and a failed write', async ({ app, page }) => {
 test('name dialog: default name, errors and discard question', async ({ app, page }) => {
   await app.open(LAKE_DISTRICT);
   await app.tapMap();
+  await waitForSheetForecast(page);
   await clickButton(page, 'Save spot');
   await app.takeScreenshot('name-dialog');
   await submitName(page, ' ');
@@ -195,6 +197,7 @@ test('name dialog: 200-spot limit', async ({ app, page }) => {
   await app.seedStorage({ [SAVED_SPOTS_KEY]: formatSpotDocument(createSpots(200)) });
   await app.open({ lat: 46.5, lon: 11.6, zoom: 7 });
   await app.tapMap();
+  await waitForSheetForecast(page);
   await clickButton(page, 'Save spot');
   await expect(page.getByRole('dialog', { name: 'Your list is full' })).toBeVisible();
   await app.takeScreenshot('name-dialog-limit');
