@@ -3,7 +3,7 @@ import { ramps } from '@/theme';
 import type { Metric } from '../forecast/forecastPoint';
 import { clamp, interpolateLinear } from '../math';
 
-export const OVERLAY_OPACITY = 0.55;
+const OVERLAY_OPACITY = 0.55;
 
 /** The lowest value of each drawn band. Values below the first are transparent. */
 export const BAND_MINIMUMS = [15, 20, 30, 40, 50, 60, 70, 80, 90] as const;
@@ -71,7 +71,7 @@ function listShadeColors(metric: Metric): LayerColor[] {
   });
 }
 
-export function blendLayers(fog: LayerColor, high: LayerColor): LayerColor {
+function blendLayers(fog: LayerColor, high: LayerColor): LayerColor {
   const fogWeight = fog.coverage * interpolateLinear(1, FOG_SHARE_OVER_HIGH_CLOUD, high.coverage);
   const highWeight = high.coverage * (1 - fogWeight);
   const totalWeight = fogWeight + highWeight;
