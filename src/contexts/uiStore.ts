@@ -8,11 +8,6 @@ import type { Settings } from '@/services/settings';
 
 import { createRequiredContext } from './createRequiredContext';
 
-export interface Pin extends Coordinates {
-  /** True for a best-in-view marker, whose sheet shows the grid's own forecast point. */
-  isGridNode: boolean;
-}
-
 /** The lowest zoom at which a spot opened from a list is shown. */
 const SPOT_ZOOM = 9;
 
@@ -24,7 +19,7 @@ export interface UiState extends Settings {
   /** `selectedTimeMs` as of the last time that the slider was at rest. */
   settledTimeMs: number;
   isDragging: boolean;
-  pin: Pin | null;
+  pin: Coordinates | null;
   /** True while the dialog that saves the pin is open. */
   isNamingPin: boolean;
 
@@ -35,7 +30,7 @@ export interface UiState extends Settings {
   selectTime: (timeMs: number) => void;
   startDrag: () => void;
   endDrag: () => void;
-  setPin: (pin: Pin | null) => void;
+  setPin: (pin: Coordinates | null) => void;
   setIsNamingPin: (isNamingPin: boolean) => void;
   /** Drops a pin and moves the map to it, close enough to read the surroundings. */
   openSpot: (coordinates: Coordinates) => void;
@@ -69,7 +64,7 @@ export function createUiStore(settings: Settings): StoreApi<UiState> {
     openSpot: ({ lat, lon }) => {
       const { camera, moveCamera, setPin } = get();
       moveCamera({ center: { lat, lon }, zoom: Math.max(camera.zoom, SPOT_ZOOM) });
-      setPin({ lat, lon, isGridNode: false });
+      setPin({ lat, lon });
     },
   }));
 }

@@ -23,7 +23,7 @@ import { useGridForecast } from '@/hooks/forecast/useGridForecast';
 import { useBestInView } from '@/hooks/map/useBestInView';
 import { useLocateMe } from '@/hooks/map/useLocateMe';
 import { useMapNoticeKind } from '@/hooks/map/useMapNoticeKind';
-import { usePinCentering } from '@/hooks/map/usePinActions';
+import { useVisiblePin } from '@/hooks/map/usePinActions';
 import { useElementSize } from '@/hooks/useElementSize';
 import type { ScreenProps } from '@/types/routes';
 
@@ -34,7 +34,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
   const { size, layout, sheetHeight, setSheetHeight, handleHeaderCardLayout, handlePanelLayout } =
     useMapLayout();
   const { padding } = layout;
-  usePinCentering(sheetHeight);
+  useVisiblePin(size, padding, sheetHeight > 0);
 
   const camera = useUiState((state) => state.camera);
   const viewport = useMemo(() => ({ camera, size, padding }), [camera, size, padding]);
@@ -59,7 +59,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
     // Not collapsable: a change of `aria-hidden` would otherwise re-parent the native map.
     <View className="flex-1 bg-mapWater" collapsable={false} aria-hidden={!isFocused}>
       <View className="flex-1" collapsable={false} aria-hidden={isNamingPin}>
-        <ForecastMap grid={grid} bestPlaces={best.places} padding={padding} />
+        <ForecastMap grid={forecast.overlayGrid} bestPlaces={best.places} padding={padding} />
         <EdgeShade edge="top" height={2 * layout.top} />
         <EdgeShade edge="bottom" height={padding.bottom} />
         <CenterMark viewport={viewport} ratings={best.ratings} />

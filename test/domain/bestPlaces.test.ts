@@ -1,5 +1,5 @@
 import { findBestPlaces, findBestRatings } from '@/domain/bestPlaces/findBestPlaces';
-import { hasRoomForMarker, listCandidates } from '@/domain/bestPlaces/listCandidates';
+import { listCandidates } from '@/domain/bestPlaces/listCandidates';
 
 import { createGrid, GRID_TIME_MS } from '../support/createGrid';
 import { FOGGY_WEATHER } from '../support/weatherSamples';
@@ -16,9 +16,7 @@ const createSparseGrid = (weatherByNode) =>
   createGrid((row, column) => weatherByNode[`${row},${column}`]);
 
 function listMarkedValues(grid, layer = 'high', panels = []) {
-  const candidates = listCandidates(grid, VIEWPORT).filter((candidate) =>
-    hasRoomForMarker(candidate, VIEWPORT.size.width, panels),
-  );
+  const candidates = listCandidates(grid, VIEWPORT, panels);
   return findBestPlaces(candidates, layer, GRID_TIME_MS).map(({ rating }) => rating.value);
 }
 
@@ -58,6 +56,7 @@ it('prefers the centre among equal values', () => {
   const candidates = listCandidates(
     createGrid(() => ({ highCloud: 100 })),
     VIEWPORT,
+    [],
   );
   expect(findBestPlaces(candidates, 'high', GRID_TIME_MS)[0]).toMatchObject({ row: 3, column: 3 });
 });
@@ -65,6 +64,13 @@ it('prefers the centre among equal values', () => {
 it('skips points under a panel', () => {
   const topHalf = { left: 0, right: 600, top: 0, bottom: 900 };
   expect(listMarkedValues(createSparseGrid(FOUR_PEAKS), 'high', [topHalf])).toEqual([98, 95]);
+});
+
+it('shifts a marker clear of a panel beside its node', () => {
+  const grid = createSparseGrid({ '3,3': { highCloud: 90 } });
+  const panel = { left: 0, right: 290, top: 0, bottom: 1800 };
+  const [place] = findBestPlaces(listCandidates(grid, VIEWPORT, [panel]), 'high', GRID_TIME_MS);
+  expect(place).toMatchObject({ row: 3, column: 3, screenPoint: { x: 340, y: 900 } });
 });
 
 it('ranks a place with a caution below a comparable one without', () => {
@@ -81,7 +87,7 @@ it('marks fog in "both" even when high cloud is higher in three places', () => {
 });
 
 it('reports the best value in view even when it is too low to mark', () => {
-  const candidates = listCandidates(createSparseGrid({ '3,3': { highCloud: 12 } }), VIEWPORT);
+  const candidates = listCandidates(createSparseGrid({ '3,3': { highCloud: 12 } }), VIEWPORT, []);
   expect(findBestRatings(candidates, 'high', GRID_TIME_MS)).toEqual([
     { metric: 'high', value: 12, caution: null },
   ]);

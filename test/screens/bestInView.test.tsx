@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getSlider, listBestPlaceMarkers } from '../support/mapScreen';
-import { pressButton, renderApp, waitForForecasts } from '../support/renderApp';
+import { pressButton, relaunchApp, renderApp, waitForForecasts } from '../support/renderApp';
 import { createPhoneWithWeather, getSelectedHour } from '../support/spotSheet';
 import { DRY_WEATHER, FOGGY_WEATHER } from '../support/weatherSamples';
+
+import { listRowLabels, openSavedScreen, submitName } from './savedSpots/helpers';
 
 const PEAK_DISTRICT = { lat: 53.2, lon: -1.7 };
 
@@ -55,4 +57,16 @@ it('opens a sheet with the marker’s own value', async () => {
   await pressButton(/^Sunrise Wed/);
   await act(async () => fireEvent.press(listBestPlaceMarkers()[0]));
   expect(getSelectedHour().getByRole('img', { name: 'Fog 87%' })).toBeOnTheScreen();
+});
+
+it('keeps the forecast of a spot saved from a marker for offline use', async () => {
+  const phone = await renderWithWednesdayFog();
+  await pressButton(/^Sunrise Wed/);
+  await act(async () => fireEvent.press(listBestPlaceMarkers()[0]));
+  await pressButton('Save spot');
+  await submitName('Ridge');
+  await act(async () => phone.isOnline.setValue(false));
+  await relaunchApp(phone);
+  await openSavedScreen();
+  expect(listRowLabels()[0]).toMatch(/87%/);
 });

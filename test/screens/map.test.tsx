@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakePhone } from '../support/createFakePhone';
 import { getHeader, getHeatmapUri, selectLayer } from '../support/mapScreen';
@@ -85,6 +85,14 @@ describe('the heatmap', () => {
     expect(screen.getByText(/1[12] min ago$/)).toBeOnTheScreen();
   });
 
+  it('claims no forecast offline for a view far from the cached one', async () => {
+    const phone = await renderApp();
+    await act(async () => phone.isOnline.setValue(false));
+    await moveMap({ lat: 35.4, lon: 138.7 });
+    expect(screen.getByText('Offline — forecasts unavailable')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Sampled/)).toBeNull();
+  });
+
   it('has a text summary for screen readers', async () => {
     await renderApp();
     const name = /^Forecast map\. Best on land in view: Fog \d+%.*High cloud \d+%/;
@@ -154,11 +162,18 @@ describe('a tap on the map', () => {
     expect(phone.dependencies.haptics.playImpact).toHaveBeenCalledTimes(1);
   });
 
-  it('centres the pin above the sheet', async () => {
+  it('centres a pin that the sheet would cover', async () => {
+    const southernPin = { lat: 53.9, lon: -3.1 };
     await renderApp();
+    await tapMap(southernPin);
+    expect(getMapProps().camera.center).toEqual(southernPin);
+  });
+
+  it('leaves the map still when the pin stays visible', async () => {
+    await renderApp();
+    const { camera } = getMapProps();
     await tapMap(pin);
-    await waitForForecasts();
-    expect(getMapProps().camera.center).toEqual(pin);
+    expect(getMapProps().camera).toBe(camera);
   });
 
   it('draws lines east toward sunrise and west toward sunset', async () => {

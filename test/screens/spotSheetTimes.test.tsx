@@ -45,8 +45,8 @@ describe('dropping a pin', () => {
   it('shows approximate solar times before the forecast arrives', async () => {
     await renderApp();
     await tapMap(LAKE_DISTRICT);
-    expect(getSheet().getByText('UTC · approximate')).toBeOnTheScreen();
-    expect(listEvents(getSheet())[0]).toBe('Sunrise ≈06:34, ESE 101°');
+    expect(getSheet().getByText('Europe/London · approximate')).toBeOnTheScreen();
+    expect(listEvents(getSheet())[0]).toBe('Sunrise ≈07:34, ESE 101°');
     expect(getSheet().getAllByRole('progressbar')).not.toHaveLength(0);
   });
 });

@@ -2,7 +2,6 @@ import { Pressable } from 'react-native';
 
 import { useUiState } from '@/contexts/uiStore';
 import type { Rating } from '@/domain/forecast/rating';
-import { roundCoordinates } from '@/domain/geo/coordinates';
 import { getCenterPoint, type Viewport } from '@/domain/geo/viewport';
 import { useDropPin } from '@/hooks/map/usePinActions';
 import { MIN_TOUCH_SIZE } from '@/theme';
@@ -24,8 +23,7 @@ export function CenterMark({ viewport, ratings }: { viewport: Viewport; ratings:
   const dropPin = useDropPin();
   if (hasPin) return null;
   const { x, y } = getCenterPoint(viewport);
-  const dropPinAtCenter = () =>
-    dropPin({ ...roundCoordinates(viewport.camera.center), isGridNode: false });
+  const dropPinAtCenter = () => dropPin(viewport.camera.center);
   return (
     <Pressable
       role="button"

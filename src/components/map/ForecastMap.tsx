@@ -1,9 +1,6 @@
-import { useCallback } from 'react';
-
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useUiState } from '@/contexts/uiStore';
 import type { RatedPlace } from '@/domain/bestPlaces/findBestPlaces';
-import { type Coordinates, roundCoordinates } from '@/domain/geo/coordinates';
 import type { EdgeInsets } from '@/domain/geo/viewport';
 import type { ForecastGrid } from '@/domain/grid/forecastGrid';
 import { useHeatmapOverlays } from '@/hooks/map/useHeatmapOverlays';
@@ -26,10 +23,6 @@ export function ForecastMap({ grid, bestPlaces, padding }: ForecastMapProps) {
   const markers = useMapMarkers(bestPlaces);
   const lines = useSunLines();
   const dropPin = useDropPin();
-  const handlePress = useCallback(
-    (coordinates: Coordinates) => dropPin({ ...roundCoordinates(coordinates), isGridNode: false }),
-    [dropPin],
-  );
   return (
     <MapView
       camera={cameraTarget}
@@ -37,7 +30,7 @@ export function ForecastMap({ grid, bestPlaces, padding }: ForecastMapProps) {
       markers={markers}
       lines={lines}
       padding={padding}
-      onPress={handlePress}
+      onPress={dropPin}
       onRegionChangeComplete={recordCamera}
     />
   );

@@ -1,5 +1,4 @@
 import { useLocalePreferences } from '@/contexts/LocalePreferencesContext';
-import { isWorthMarking } from '@/domain/bestPlaces/findBestPlaces';
 import { findNextMarkedOutlook } from '@/domain/bestPlaces/listEventOutlooks';
 import { MEDIUM_LEVEL_MIN } from '@/domain/forecast/rating';
 import type { ForecastGrid } from '@/domain/grid/forecastGrid';
@@ -75,6 +74,6 @@ export function MapNotice({ kind, forecast, best, zone }: MapNoticeProps) {
       />
     );
   }
-  const isNothingInView = best.ratings.length > 0 && !best.ratings.some(isWorthMarking);
+  const isNothingInView = best.ratings.length > 0 && best.places.length === 0;
   return isNothingInView ? <NothingInViewBanner best={best} zone={zone} /> : null;
 }

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
-import { type Pin, useUiState } from '@/contexts/uiStore';
+import { useUiState } from '@/contexts/uiStore';
 import type { RatedPlace } from '@/domain/bestPlaces/findBestPlaces';
 import { type Coordinates, formatCoordinates, getCoordinatesKey } from '@/domain/geo/coordinates';
 import type { SavedSpot } from '@/domain/savedSpots/savedSpot';
-import { useDropPin } from '@/hooks/map/usePinActions';
+import { type DropPin, useDropPin } from '@/hooks/map/usePinActions';
 import { useSavedSpots } from '@/hooks/savedSpots/useSavedSpots';
 import type { MapMarker } from '@/types/MapViewProps';
 
@@ -18,8 +18,6 @@ import {
   SavedSpotMarker,
 } from './MarkerViews';
 
-type DropPin = (pin: Pin) => void;
-
 function createSavedSpotMarker({ id, name, lat, lon }: SavedSpot, dropPin: DropPin): MapMarker {
   return {
     id: `saved ${id}`,
@@ -27,19 +25,21 @@ function createSavedSpotMarker({ id, name, lat, lon }: SavedSpot, dropPin: DropP
     size: ROUND_MARKER_SIZE,
     content: <SavedSpotMarker />,
     accessibilityLabel: `Saved spot ${name}`,
-    onPress: () => dropPin({ lat, lon, isGridNode: false }),
+    onPress: () => dropPin({ lat, lon }),
   };
 }
 
-function createBestPlaceMarker({ point, rating }: RatedPlace, dropPin: DropPin): MapMarker {
-  const { lat, lon } = point;
+function createBestPlaceMarker(
+  { point, rating, markerCoordinates }: RatedPlace,
+  dropPin: DropPin,
+): MapMarker {
   return {
     id: `best ${getCoordinatesKey(point)} ${describeRating(rating)}`,
-    coordinates: { lat, lon },
+    coordinates: markerCoordinates,
     size: BEST_PLACE_MARKER_SIZE,
     content: <BestPlaceMarker rating={rating} />,
     accessibilityLabel: `Best in view: ${describeRating(rating)} at ${formatCoordinates(point)}`,
-    onPress: () => dropPin({ lat, lon, isGridNode: true }),
+    onPress: () => dropPin(point, point),
   };
 }
 

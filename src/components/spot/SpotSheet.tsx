@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type Pin, useUiState } from '@/contexts/uiStore';
-import { getCoordinatesKey } from '@/domain/geo/coordinates';
+import { useUiState } from '@/contexts/uiStore';
+import { type Coordinates, getCoordinatesKey } from '@/domain/geo/coordinates';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSpotReport } from '@/hooks/useSpotReport';
 import { MOTION_DURATION_MS } from '@/theme';
@@ -25,7 +25,7 @@ interface SpotSheetProps {
   onHeightChange: (heightDp: number) => void;
 }
 
-function OpenSpotSheet({ pin, onHeightChange }: SpotSheetProps & { pin: Pin }) {
+function OpenSpotSheet({ pin, onHeightChange }: SpotSheetProps & { pin: Coordinates }) {
   const setPin = useUiState((state) => state.setPin);
   const { report, forecast } = useSpotReport(pin);
   const [snapIndex, setSnapIndex] = useState(PEEK_INDEX);
@@ -69,6 +69,8 @@ function OpenSpotSheet({ pin, onHeightChange }: SpotSheetProps & { pin: Pin }) {
           animationConfigs={ANIMATION_CONFIG}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
+          // Closing at the start of the animation leaves no time for a new pin to be lost with it.
+          onAnimate={(_, toIndex) => toIndex < PEEK_INDEX && closeSheet()}
           onChange={(index) => (index < PEEK_INDEX ? closeSheet() : setSnapIndex(index))}
         >
           <View testID="spot-sheet" className="flex-1">

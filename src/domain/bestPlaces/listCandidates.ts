@@ -1,6 +1,12 @@
 import type { ForecastPoint } from '../forecast/forecastPoint';
-import { computeDistanceKm } from '../geo/coordinates';
-import { projectToScreen, type ScreenPoint, type Viewport } from '../geo/viewport';
+import { computeDistanceKm, type Coordinates } from '../geo/coordinates';
+import {
+  projectToScreen,
+  type ScreenPoint,
+  type Size,
+  unprojectFromScreen,
+  type Viewport,
+} from '../geo/viewport';
 import type { ForecastGrid } from '../grid/forecastGrid';
 import { isOceanZone } from '../time/placeZone';
 
@@ -16,49 +22,61 @@ export interface Candidate {
   point: ForecastPoint;
   row: number;
   column: number;
+  /** The middle of the node's marker. */
   screenPoint: ScreenPoint;
+  markerCoordinates: Coordinates;
 }
 
 /** Half the size of a marker, in dp. */
-const CLEARANCE = { x: 40, y: 18 };
+const MARKER_REACH = { x: 40, y: 16 };
+/** A marker can shift to clear an edge or a panel, as long as it still covers its node. */
+const MARKER_SHIFTS = [0, -1, 1]
+  .flatMap((y) =>
+    [0, -0.5, 0.5, -1, 1].map((x) => ({ x: x * MARKER_REACH.x, y: y * MARKER_REACH.y })),
+  )
+  .sort((first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y));
 
 /** The service reports an elevation of 0 at sea, including coastal water in a land zone. */
 function isOnLand({ elevationM, timezone }: ForecastPoint): boolean {
   return elevationM !== 0 && !(timezone !== null && isOceanZone(timezone));
 }
 
-function isInsidePadding({ x, y }: ScreenPoint, { size, padding }: Viewport): boolean {
-  return x >= 0 && x <= size.width && y >= padding.top && y <= size.height - padding.bottom;
+function hasRoomForMarker(
+  { x, y }: ScreenPoint,
+  { width, height }: Size,
+  obstacles: readonly ScreenRectangle[],
+): boolean {
+  const left = x - MARKER_REACH.x;
+  const right = x + MARKER_REACH.x;
+  const top = y - MARKER_REACH.y;
+  const bottom = y + MARKER_REACH.y;
+  const overlaps = (obstacle: ScreenRectangle) =>
+    right > obstacle.left &&
+    left < obstacle.right &&
+    bottom > obstacle.top &&
+    top < obstacle.bottom;
+  return left >= 0 && right <= width && top >= 0 && bottom <= height && !obstacles.some(overlaps);
 }
 
 /** The visible nodes on land. Nearest the centre first, which decides between equal values. */
-export function listCandidates(grid: ForecastGrid, viewport: Viewport): Candidate[] {
+export function listCandidates(
+  grid: ForecastGrid,
+  viewport: Viewport,
+  obstacles: readonly ScreenRectangle[],
+): Candidate[] {
   const columnCount = grid.layout.longitudes.length;
   const getCenterDistanceKm = ({ point }: Candidate) =>
     computeDistanceKm(viewport.camera.center, point);
   return grid.points
-    .map((point, index) => ({
-      point,
-      row: Math.floor(index / columnCount),
-      column: index % columnCount,
-      screenPoint: projectToScreen(point, viewport),
-    }))
-    .filter(({ point, screenPoint }) => isOnLand(point) && isInsidePadding(screenPoint, viewport))
+    .flatMap((point, index) => {
+      const node = projectToScreen(point, viewport);
+      const screenPoint = MARKER_SHIFTS.map(({ x, y }) => ({ x: node.x + x, y: node.y + y })).find(
+        (position) => hasRoomForMarker(position, viewport.size, obstacles),
+      );
+      if (!screenPoint || !isOnLand(point)) return [];
+      const markerCoordinates = unprojectFromScreen(screenPoint, viewport);
+      const row = Math.floor(index / columnCount);
+      return [{ point, row, column: index % columnCount, screenPoint, markerCoordinates }];
+    })
     .sort((first, second) => getCenterDistanceKm(first) - getCenterDistanceKm(second));
-}
-
-/** Whether a marker at `candidate` would be whole on the screen and clear of `obstacles`. */
-export function hasRoomForMarker(
-  { screenPoint: { x, y } }: Candidate,
-  screenWidth: number,
-  obstacles: readonly ScreenRectangle[],
-): boolean {
-  const left = x - CLEARANCE.x;
-  const right = x + CLEARANCE.x;
-  const overlapsMarker = (obstacle: ScreenRectangle) =>
-    right >= obstacle.left &&
-    left <= obstacle.right &&
-    y + CLEARANCE.y >= obstacle.top &&
-    y - CLEARANCE.y <= obstacle.bottom;
-  return left >= 0 && right <= screenWidth && !obstacles.some(overlapsMarker);
 }

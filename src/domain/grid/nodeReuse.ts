@@ -1,6 +1,6 @@
 import type { ForecastPoint } from '../forecast/forecastPoint';
 import { isReusable } from '../forecast/isReusable';
-import { type Coordinates, getCoordinatesKey } from '../geo/coordinates';
+import type { Coordinates } from '../geo/coordinates';
 
 import type { ForecastGrid, GridLayout } from './forecastGrid';
 import { listGridNodes } from './lattice';
@@ -51,17 +51,4 @@ export function assembleGrid(
     return point;
   });
   return { layout, points };
-}
-
-/** The point at `coordinates`, at a pin's precision, in the first grid that has one. */
-export function findNodePoint(
-  grids: readonly ForecastGrid[],
-  coordinates: Coordinates,
-): ForecastPoint | null {
-  const key = getCoordinatesKey(coordinates);
-  for (const { points } of grids) {
-    const point = points.find((candidate) => getCoordinatesKey(candidate) === key);
-    if (point) return point;
-  }
-  return null;
 }

@@ -57,6 +57,10 @@ function computeCoveredFraction(gridBounds: BoundingBox, view: BoundingBox): num
   return (height * width) / ((view.north - view.south) * (view.east - view.west));
 }
 
+export function overlapsView({ layout }: ForecastGrid, view: GridView): boolean {
+  return computeCoveredFraction(layout.bounds, view.bounds) > 0;
+}
+
 function scoreGrid(grid: ForecastGrid, view: GridView, nowMs: number): number {
   const coverage = computeCoveredFraction(grid.layout.bounds, view.bounds);
   const detail = computeSampleSpacingKm(view.layout) / computeSampleSpacingKm(grid.layout);

@@ -89,7 +89,7 @@ export function findOtherBestEvent({ best, next }: SpotOutlook, metric: Metric):
 }
 
 /** Not a field of the outlook: the first use of a zone is slow on Android, so only visible rows resolve one. */
-export function resolveSpotZone({ spot, point }: SpotOutlook): PlaceZone {
+export function resolveSpotZone({ spot, point }: Pick<SpotOutlook, 'spot' | 'point'>): PlaceZone {
   if (point?.timezone) return resolveZone(spot, point, false);
   const { timezone: name, lon, isTimezoneEstimated: isApproximate } = spot;
   return createPlaceZone({ name, lon, isApproximate });

@@ -5,7 +5,7 @@ import { detectClockProblem } from '@/domain/forecast/forecastHours';
 import type { BoundingBox } from '@/domain/geo/coordinates';
 import type { ForecastGrid } from '@/domain/grid/forecastGrid';
 import { createGridView } from '@/domain/grid/lattice';
-import { coversView, findBestGrid, findFreshGrid } from '@/domain/grid/selectGrid';
+import { coversView, findBestGrid, findFreshGrid, overlapsView } from '@/domain/grid/selectGrid';
 
 import { useNowMs } from '../useNow';
 
@@ -14,11 +14,17 @@ import { useCacheState } from './useCacheState';
 import { useForecastRequest } from './useForecastRequest';
 import { useIsViewSettled } from './useIsViewSettled';
 
+/** `data` is null when no part of the grid is in view. */
+interface GridForecast extends ForecastQuery<ForecastGrid | null> {
+  /** Stays on the map when the view leaves it, so that a pan back finds it there. */
+  overlayGrid: ForecastGrid | null;
+}
+
 /** Takes the undebounced view. A cached grid shows at once; otherwise the previous one stays. */
 export function useGridForecast(
   { south, north, west, east }: BoundingBox,
   zoom: number,
-): ForecastQuery<ForecastGrid | null> {
+): GridForecast {
   const { forecasts } = useServices();
   const nowMs = useNowMs();
   const cachedGrids = useCacheState((state) => state.grids);
@@ -55,5 +61,6 @@ export function useGridForecast(
   }, [forecasts, grid]);
 
   const problem = request.problem ?? detectClockProblem(grid?.points ?? [], nowMs);
-  return { ...request, data: grid, problem };
+  const data = grid && overlapsView(grid, view) ? grid : null;
+  return { ...request, data, overlayGrid: grid, problem };
 }

@@ -1,13 +1,14 @@
 import { useEffect, useMemo } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { Pin } from '@/contexts/uiStore';
 import { detectClockProblem } from '@/domain/forecast/forecastHours';
 import type { ForecastPoint } from '@/domain/forecast/forecastPoint';
-import { getCoordinatesKey } from '@/domain/geo/coordinates';
-import { findNodePoint } from '@/domain/grid/nodeReuse';
+import { type Coordinates, getCoordinatesKey } from '@/domain/geo/coordinates';
+import type { SavedSpot } from '@/domain/savedSpots/savedSpot';
+import { resolveSpotZone } from '@/domain/savedSpots/spotOutlook';
 import type { PlaceZone } from '@/domain/time/placeZone';
 import { resolveZone } from '@/domain/time/resolveZone';
+import { collectZoneEvidence } from '@/services/forecast/centerZone';
 import { isSpotFresh } from '@/services/forecast/forecastCache';
 
 import { useNowMs } from '../useNow';
@@ -17,34 +18,39 @@ import { useCacheState } from './useCacheState';
 import { useForecastRequest } from './useForecastRequest';
 import { useStableZone } from './useStableZone';
 
-/** A pin on a grid node shows the grid's own point, so that the sheet agrees with the map. */
+/** `savedSpot` is the spot at `pin`, whose stored zone holds until there is a response. */
 export function usePinForecast(
-  pin: Pin,
+  pin: Coordinates,
+  savedSpot: SavedSpot | null,
 ): ForecastQuery<ForecastPoint | null> & { zone: PlaceZone } {
   const { forecasts } = useServices();
   const nowMs = useNowMs();
   const key = getCoordinatesKey(pin);
-  const grids = useCacheState((state) => (pin.isGridNode ? state.grids : null));
-  const nodePoint = useMemo(() => grids && findNodePoint(grids, pin), [grids, pin]);
-  const spotPoint = useCacheState((state) => state.spotPoints.get(key));
-  const isPointFresh = useCacheState((state) => isSpotFresh(state, key, nowMs));
+  const cacheState = useCacheState((state) => state);
+  const point = cacheState.spotPoints.get(key) ?? null;
 
   const request = useForecastRequest({
     key: ['pin', key],
-    isNeeded: !nodePoint && !isPointFresh,
-    load: (signal) => (nodePoint ? Promise.resolve() : forecasts.loadPin(pin, signal)),
+    isNeeded: !isSpotFresh(cacheState, key, nowMs),
+    load: (signal) => forecasts.loadPin(pin, signal),
   });
 
   // Marks the point as most recently used.
   useEffect(() => {
-    if (spotPoint) forecasts.cache.putSpotPoints([spotPoint]);
-  }, [forecasts, spotPoint]);
+    if (point) forecasts.cache.putSpotPoints([point]);
+  }, [forecasts, point]);
 
-  const point = nodePoint ?? spotPoint ?? null;
+  const { isLookupPlausible } = useMemo(
+    () => collectZoneEvidence(cacheState, pin),
+    [cacheState, pin],
+  );
+  const zone = savedSpot
+    ? resolveSpotZone({ spot: savedSpot, point })
+    : resolveZone(pin, point, request.problem === null && !isLookupPlausible);
   return {
     ...request,
     data: point,
     problem: request.problem ?? detectClockProblem(point ? [point] : [], nowMs),
-    zone: useStableZone(resolveZone(pin, point, request.problem === null)),
+    zone: useStableZone(zone),
   };
 }

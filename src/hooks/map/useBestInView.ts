@@ -6,11 +6,7 @@ import {
   findBestRatings,
   type RatedPlace,
 } from '@/domain/bestPlaces/findBestPlaces';
-import {
-  hasRoomForMarker,
-  listCandidates,
-  type ScreenRectangle,
-} from '@/domain/bestPlaces/listCandidates';
+import { listCandidates, type ScreenRectangle } from '@/domain/bestPlaces/listCandidates';
 import { type EventOutlook, listEventOutlooks } from '@/domain/bestPlaces/listEventOutlooks';
 import type { Rating } from '@/domain/forecast/rating';
 import type { Viewport } from '@/domain/geo/viewport';
@@ -24,7 +20,6 @@ export interface BestInView {
   places: RatedPlace[];
   /** The best value of each shown metric at the slider's hour. Empty when no land has one. */
   ratings: Rating[];
-  /** Each has the values that its markers would show. */
   outlooks: EventOutlook[];
 }
 
@@ -37,22 +32,20 @@ export function useBestInView(
   const timeMs = useSettledTimeMs();
   const nowMs = useNowMs();
   const { center } = viewport.camera;
-  const candidates = useMemo(() => (grid ? listCandidates(grid, viewport) : []), [grid, viewport]);
-  const markable = useMemo(
-    () =>
-      candidates.filter((candidate) => hasRoomForMarker(candidate, viewport.size.width, obstacles)),
-    [candidates, viewport, obstacles],
+  const candidates = useMemo(
+    () => (grid ? listCandidates(grid, viewport, obstacles) : []),
+    [grid, viewport, obstacles],
   );
   const outlooks = useMemo(
-    () => listEventOutlooks(center, markable, layer, nowMs),
-    [center, markable, layer, nowMs],
+    () => listEventOutlooks(center, candidates, layer, nowMs),
+    [center, candidates, layer, nowMs],
   );
   return useMemo(
     () => ({
-      places: findBestPlaces(markable, layer, timeMs),
+      places: findBestPlaces(candidates, layer, timeMs),
       ratings: findBestRatings(candidates, layer, timeMs),
       outlooks,
     }),
-    [candidates, markable, layer, timeMs, outlooks],
+    [candidates, layer, timeMs, outlooks],
   );
 }

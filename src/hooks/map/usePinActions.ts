@@ -1,27 +1,48 @@
 import { useCallback, useEffect } from 'react';
 
 import { useDependencies } from '@/contexts/DependenciesContext';
-import { type Pin, useUiState, useUiStore } from '@/contexts/uiStore';
+import { useServices } from '@/contexts/ServicesContext';
+import { useUiState, useUiStore } from '@/contexts/uiStore';
+import type { ForecastPoint } from '@/domain/forecast/forecastPoint';
+import { type Coordinates, roundCoordinates } from '@/domain/geo/coordinates';
+import { type EdgeInsets, projectToScreen, type Size } from '@/domain/geo/viewport';
 
-export function useDropPin(): (pin: Pin) => void {
+/** Keeps the pin clear of the chips and buttons, with room for part of each sun line. */
+const PIN_MARGIN = { top: 64, bottom: 32, side: 72 };
+
+/** With `knownPoint`, the sheet shows that forecast instead of requesting another model cell's. */
+export type DropPin = (coordinates: Coordinates, knownPoint?: ForecastPoint) => void;
+
+export function useDropPin(): DropPin {
   const { haptics } = useDependencies();
+  const { cache } = useServices().forecasts;
   const setPin = useUiState((state) => state.setPin);
   return useCallback(
-    (pin) => {
+    (coordinates, knownPoint) => {
       haptics.playImpact();
-      setPin(pin);
+      if (knownPoint) cache.putSpotPoints([knownPoint]);
+      setPin(roundCoordinates(coordinates));
     },
-    [haptics, setPin],
+    [haptics, cache, setPin],
   );
 }
 
-/** Centres the pin in the area above the sheet, whenever either of them moves. */
-export function usePinCentering(sheetHeight: number): void {
+/** Centres the pin above the sheet, but only if it is hidden: moving the map costs API calls. */
+export function useVisiblePin(size: Size, padding: EdgeInsets, isSheetOpen: boolean): void {
   const uiStore = useUiStore();
   const pin = useUiState((state) => state.pin);
+  const { width, height } = size;
+  const { top, right, bottom, left } = padding;
   useEffect(() => {
-    if (!pin || sheetHeight === 0) return;
+    if (!pin || !isSheetOpen) return;
     const { camera, moveCamera } = uiStore.getState();
-    moveCamera({ center: { lat: pin.lat, lon: pin.lon }, zoom: camera.zoom });
-  }, [pin, sheetHeight, uiStore]);
+    const viewport = { camera, size: { width, height }, padding: { top, right, bottom, left } };
+    const { x, y } = projectToScreen(pin, viewport);
+    const isVisible =
+      x >= PIN_MARGIN.side &&
+      x <= width - PIN_MARGIN.side &&
+      y >= top + PIN_MARGIN.top &&
+      y <= height - bottom - PIN_MARGIN.bottom;
+    if (!isVisible) moveCamera({ center: pin, zoom: camera.zoom });
+  }, [pin, isSheetOpen, width, height, top, right, bottom, left, uiStore]);
 }
