@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { MAX_READ_WAYPOINT_COUNT } from '@/domain/gpx/parseGpx';
 import type { ImportReport } from '@/domain/savedSpots/planImport';
 import { MAX_SPOT_COUNT } from '@/domain/savedSpots/savedSpot';
 import { MAX_NAME_LENGTH, shortenName } from '@/domain/savedSpots/spotName';
@@ -82,6 +83,11 @@ export function ImportResultDialog({ outcome, onClose }: ImportResultDialogProps
             </View>
           </View>
         ))
+      )}
+      {outcome.status === 'imported' && outcome.unreadCount > 0 && (
+        <AppText color="warning">
+          {`${outcome.unreadCount} more skipped: only a file’s first ${MAX_READ_WAYPOINT_COUNT} waypoints are read.`}
+        </AppText>
       )}
       <Button label="OK" onPress={onClose} className="mt-1" />
     </Dialog>

@@ -7,11 +7,16 @@ import type { Waypoint } from './waypoint';
 /** 10 MB by either definition of a megabyte. */
 export const MAX_GPX_SIZE_BYTES = 10 * 1024 * 1024;
 
+/** Ten times the size of the list. Parsing the 75,000 that fit in a file takes Hermes 15 s. */
+export const MAX_READ_WAYPOINT_COUNT = 2000;
+
 export type GpxProblem = 'empty' | 'notGpx' | 'damaged' | 'noWaypoints';
 
-export type GpxResult = { status: 'parsed'; waypoints: Waypoint[] } | { status: GpxProblem };
+export type GpxResult =
+  { status: 'parsed'; waypoints: Waypoint[]; unreadCount: number } | { status: GpxProblem };
 
 const ROOT_TAG_PATTERN = /<(\w+:)?gpx[\s>/]/;
+const WAYPOINT_TAG_PATTERN = /<(?:\w+:)?wpt[\s>/]/g;
 /** Accepts a decimal comma, which programs that format numbers by locale write. */
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 
@@ -45,6 +50,15 @@ function removeTrackPoints(text: string): string {
     .join('<trkseg>');
 }
 
+/** Keeps the document's last tag, so that a file that is cut off still reads as damaged. */
+function removeExcessWaypoints(text: string): { xml: string; unreadCount: number } {
+  const excessTags = [...text.matchAll(WAYPOINT_TAG_PATTERN)].slice(MAX_READ_WAYPOINT_COUNT);
+  const [firstExcessTag] = excessTags;
+  if (!firstExcessTag) return { xml: text, unreadCount: 0 };
+  const xml = text.slice(0, firstExcessTag.index) + text.slice(text.lastIndexOf('</'));
+  return { xml, unreadCount: excessTags.length };
+}
+
 function parseXml(text: string): XmlDocument {
   return new XMLParser({
     ignoreAttributes: false,
@@ -74,9 +88,10 @@ function toWaypoint(element: unknown): Waypoint {
 export function parseGpx(text: string): GpxResult {
   if (text.trim() === '') return { status: 'empty' };
   if (!ROOT_TAG_PATTERN.test(text)) return { status: 'notGpx' };
+  const { xml, unreadCount } = removeExcessWaypoints(removeTrackPoints(text));
   let document: XmlDocument;
   try {
-    document = parseXml(removeTrackPoints(text));
+    document = parseXml(xml);
   } catch {
     return { status: 'damaged' };
   }
@@ -86,5 +101,5 @@ export function parseGpx(text: string): GpxResult {
   const isRootClosed = gpx[XMLParser.getMetaDataSymbol() as symbol]?.endIndex !== undefined;
   if (!isRootClosed || waypointsOutsideRoot) return { status: 'damaged' };
   if (!gpx.wpt) return { status: 'noWaypoints' };
-  return { status: 'parsed', waypoints: gpx.wpt.map(toWaypoint) };
+  return { status: 'parsed', waypoints: gpx.wpt.map(toWaypoint), unreadCount };
 }

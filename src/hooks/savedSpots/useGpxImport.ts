@@ -19,7 +19,7 @@ const PROBLEM_MESSAGES: Record<FileProblem, string> = {
 };
 
 export type ImportOutcome =
-  | { status: 'imported'; fileName: string; report: ImportReport }
+  | { status: 'imported'; fileName: string; report: ImportReport; unreadCount: number }
   | { status: 'refused'; fileName: string; message: string };
 
 interface GpxImport {

@@ -7,7 +7,7 @@ import type { SavedSpotRepository } from './createSavedSpotRepository';
 export type FileProblem = GpxProblem | 'tooLarge' | 'unreadable';
 
 export type FileImportResult =
-  { status: 'imported'; report: ImportReport } | { status: FileProblem };
+  { status: 'imported'; report: ImportReport; unreadCount: number } | { status: FileProblem };
 
 /** Changes nothing unless the status is `imported`. Rejects if the spots cannot be stored. */
 export async function importGpxFile(
@@ -19,5 +19,9 @@ export async function importGpxFile(
   if (text === null) return { status: 'unreadable' };
   const result = parseGpx(text);
   if (result.status !== 'parsed') return result;
-  return { status: 'imported', report: await repository.importWaypoints(result.waypoints) };
+  return {
+    status: 'imported',
+    report: await repository.importWaypoints(result.waypoints),
+    unreadCount: result.unreadCount,
+  };
 }

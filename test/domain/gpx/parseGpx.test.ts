@@ -105,3 +105,16 @@ test.each([createGpx('<trk><trkseg><trkpt lat="1" lon="2"/></trkseg></trk>'), '<
     expect(parseGpx(text)).toEqual({ status: 'noWaypoints' });
   },
 );
+
+describe('a file of 2,500 waypoints', () => {
+  const text = createGpx('<wpt lat="54" lon="-3"><name>Tarn</name></wpt>'.repeat(2500));
+
+  it('has its first 2,000 read and the rest counted', () => {
+    const { waypoints, unreadCount } = parseGpx(text);
+    expect([waypoints.length, unreadCount]).toEqual([2000, 500]);
+  });
+
+  it('is damaged when it is cut off among the unread ones', () => {
+    expect(parseGpx(text.slice(0, -200))).toEqual({ status: 'damaged' });
+  });
+});

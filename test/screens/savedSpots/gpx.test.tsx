@@ -98,3 +98,10 @@ test('cancelling the file picker returns to the list', async () => {
   await chooseMenuItem('Import GPX');
   expect(screen.getByRole('button', { name: 'Import and export' })).toBeEnabled();
 });
+
+test('the result counts the waypoints that were not read', async () => {
+  const phone = await renderSavedScreen(createPhoneWithSpots([RIDGE]));
+  setPickedFile(phone, createGpx(TARN_WAYPOINT.repeat(2003)));
+  await chooseMenuItem('Import GPX');
+  expect(screen.getByText(/^3 more skipped/)).toBeOnTheScreen();
+});
