@@ -46,6 +46,8 @@ process.env.TZ = 'America/Bogota';
 
 module.exports = {
   testTimeout: 30_000,
+  // Each screen suite leaves a copy of React Native on the heap, which adds up in a single worker.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       displayName: 'unit',

@@ -162,6 +162,13 @@ test('saved: import refused', async ({ app, page }) => {
   await app.takeScreenshot('saved-import-refused');
 });
 
+test('saved: import of more waypoints than are read', async ({ app, page }) => {
+  await openList(app, page, []);
+  const waypoint = '<wpt lat="54.5" lon="-3.1"><name>Tarn</name></wpt>';
+  await importFile(page, 'Everything.gpx', createGpx(waypoint.repeat(2500)));
+  await app.takeScreenshot('saved-import-unread');
+});
+
 test('saved: unreadable storage', async ({ app, page }) => {
   await openList(app, page, '{"version":1,"spo');
   await app.takeScreenshot('saved-storage-error');
