@@ -1,5 +1,6 @@
 import type { Metric } from '@/domain/forecast/forecastPoint';
 import type { Caution } from '@/domain/forecast/rating';
+import type { SunEventKind } from '@/domain/solar/sunEvents';
 import type { ColorName } from '@/theme';
 
 import type { IconName } from '../ui/Icon';
@@ -15,7 +16,7 @@ export const METRIC_APPEARANCE: Record<Metric, Appearance> = {
   high: { label: 'High cloud', icon: 'weather-cloudy', color: 'highCloud' },
 };
 
-export const SUN_EVENT_APPEARANCE: Record<'sunrise' | 'sunset', Appearance> = {
+export const SUN_EVENT_APPEARANCE: Record<SunEventKind, Appearance> = {
   sunrise: { label: 'Sunrise', icon: 'weather-sunset-up', color: 'sunrise' },
   sunset: { label: 'Sunset', icon: 'weather-sunset-down', color: 'sunset' },
 };

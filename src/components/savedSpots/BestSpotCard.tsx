@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useLocalePreferences } from '@/contexts/LocalePreferencesContext';
 import type { Metric } from '@/domain/forecast/forecastPoint';
-import { getLevel } from '@/domain/forecast/rating';
+import { getLevel, listCautions } from '@/domain/forecast/rating';
 import { sampleWeather } from '@/domain/forecast/sampleForecast';
 import type { BestSpot } from '@/domain/savedSpots/rankSpots';
 import { resolveSpotZone } from '@/domain/savedSpots/spotOutlook';
@@ -40,7 +40,7 @@ interface BestSpotCardProps {
 
 export function BestSpotCard({ bestSpot, onPress }: BestSpotCardProps) {
   const { outlook, event, rating } = bestSpot;
-  const { metric, value, caution } = rating;
+  const { metric, value } = rating;
   const { uses24HourClock } = useLocalePreferences();
   const nowMs = useNowMs();
 
@@ -64,7 +64,7 @@ export function BestSpotCard({ bestSpot, onPress }: BestSpotCardProps) {
   const reason =
     outlook.point && explainRating(metric, value, sampleWeather(outlook.point, event.timeMs));
   const caveats = {
-    cautions: caution ? [caution] : [],
+    cautions: listCautions([rating]),
     isLowConfidence: isLowConfidence(event.timeMs, nowMs),
   };
   const caveatLabels = describeCaveats(caveats);

@@ -1,5 +1,5 @@
 import type { Metric } from '@/domain/forecast/forecastPoint';
-import type { Caution } from '@/domain/forecast/rating';
+import { type Caution, listCautions } from '@/domain/forecast/rating';
 import {
   findOtherBestEvent,
   resolveSpotZone,
@@ -48,7 +48,7 @@ function getNextCaveats({ next }: SpotOutlook, nowMs: number): Caveats {
   if (next.kind !== 'sunrise') return { cautions: [], isLowConfidence: false };
   const ratings = Object.values(next.ratings).filter((rating) => rating !== null);
   return {
-    cautions: [...new Set(ratings.flatMap(({ caution }) => caution ?? []))],
+    cautions: listCautions(ratings),
     isLowConfidence: ratings.length > 0 && isLowConfidence(next.timeMs, nowMs),
   };
 }
@@ -73,7 +73,7 @@ export function createRowText(
       time: formatTime(best.event.timeMs),
       value: best.rating.value,
       caveats: {
-        cautions: best.rating.caution ? [best.rating.caution] : [],
+        cautions: listCautions([best.rating]),
         isLowConfidence: isLowConfidence(best.event.timeMs, nowMs),
       },
     },

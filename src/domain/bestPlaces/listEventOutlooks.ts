@@ -2,7 +2,7 @@ import type { Layer } from '../forecast/forecastPoint';
 import type { Rating } from '../forecast/rating';
 import type { Coordinates } from '../geo/coordinates';
 import { listSunEvents, type SunEvent } from '../solar/sunEvents';
-import { getHourTimeMs, getNearestHourIndex, getWindowEndMs } from '../time/forecastWindow';
+import { getNearestStepMs, getWindowEndMs } from '../time/forecastWindow';
 
 import { findBestRatings, isWorthMarking } from './findBestPlaces';
 import type { Candidate } from './listCandidates';
@@ -22,7 +22,7 @@ export function listEventOutlooks(
   nowMs: number,
 ): EventOutlook[] {
   return listSunEvents(center, nowMs, getWindowEndMs(nowMs)).map((event) => {
-    const stepTimeMs = getHourTimeMs(getNearestHourIndex(event.timeMs, nowMs), nowMs);
+    const stepTimeMs = getNearestStepMs(event.timeMs, nowMs);
     return { event, stepTimeMs, ratings: findBestRatings(candidates, layer, stepTimeMs) };
   });
 }

@@ -43,6 +43,11 @@ export function rateMetric(point: ForecastPoint, metric: Metric, timeMs: number)
   return { metric, value, caution: findCaution(metric, value, sampleWeather(point, timeMs)) };
 }
 
+/** The distinct cautions of `ratings`, in order. */
+export function listCautions(ratings: readonly (Rating | null)[]): Caution[] {
+  return [...new Set(ratings.flatMap((rating) => rating?.caution ?? []))];
+}
+
 /** Orders ratings. Never displayed. */
 export function getRankScore({ value, caution }: Rating): number {
   return caution ? value * CAUTION_RANK_FACTOR : value;

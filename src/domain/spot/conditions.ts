@@ -1,5 +1,11 @@
 import type { ForecastPoint, Metric, WeatherValues } from '../forecast/forecastPoint';
-import { type Caution, MEDIUM_LEVEL_MIN, rateMetric, type Rating } from '../forecast/rating';
+import {
+  type Caution,
+  listCautions,
+  MEDIUM_LEVEL_MIN,
+  rateMetric,
+  type Rating,
+} from '../forecast/rating';
 import { sampleWeather } from '../forecast/sampleForecast';
 import type { SunEventKind } from '../solar/sunEvents';
 
@@ -27,7 +33,7 @@ export function assessConditions(point: ForecastPoint, timeMs: number): Conditio
   if (!fog && !high) return null;
   return {
     ratings: { fog, high },
-    cautions: [...new Set([fog, high].flatMap((rating) => rating?.caution ?? []))],
+    cautions: listCautions([fog, high]),
     // In rain or wind the score may not mean fog, so its duration would mislead.
     fogDuration: fog?.caution ? null : findFogDuration(point, timeMs),
     weather: sampleWeather(point, timeMs),

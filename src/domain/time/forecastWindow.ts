@@ -29,6 +29,11 @@ export function getHourTimeMs(hourIndex: number, nowMs: number): number {
   return getWindowStartMs(nowMs) + hourIndex * millisecondsInHour;
 }
 
+/** The instant of the slider step nearest `timeMs`. */
+export function getNearestStepMs(timeMs: number, nowMs: number): number {
+  return getHourTimeMs(getNearestHourIndex(timeMs, nowMs), nowMs);
+}
+
 export function isLowConfidence(timeMs: number, nowMs: number): boolean {
   return timeMs - nowMs > CONFIDENT_HOUR_COUNT * millisecondsInHour;
 }
