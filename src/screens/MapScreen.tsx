@@ -62,7 +62,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
         <ForecastMap grid={forecast.overlayGrid} bestPlaces={best.places} padding={padding} />
         <EdgeShade edge="top" height={2 * layout.top} />
         <EdgeShade edge="bottom" height={padding.bottom} />
-        <CenterMark viewport={viewport} ratings={best.ratings} />
+        <CenterMark viewport={viewport} best={best} />
         {forecast.isLoading && <LoadingBar width={size.width} />}
         <MaxFontScaleContext value={layout.maxFontScale}>
           {layout.isHeaderVisible && (

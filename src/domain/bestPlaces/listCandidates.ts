@@ -58,6 +58,12 @@ function hasRoomForMarker(
   return left >= 0 && right <= width && top >= 0 && bottom <= height && !obstacles.some(overlaps);
 }
 
+export function isUnderMarker({ x, y }: ScreenPoint, { screenPoint }: Candidate): boolean {
+  return (
+    Math.abs(x - screenPoint.x) < MARKER_REACH.x && Math.abs(y - screenPoint.y) < MARKER_REACH.y
+  );
+}
+
 /** The visible nodes on land. Nearest the centre first, which decides between equal values. */
 export function listCandidates(
   grid: ForecastGrid,
